@@ -1,0 +1,11 @@
+packages:
+  - desktop
+  - mobile
+  - packages/*
+onlyBuiltDependencies:
+  - better-sqlite3
+ignoredBuiltDependencies:
+  - "@parcel/watcher"
+  - esbuild
+  - exifreader
+  - sharp
