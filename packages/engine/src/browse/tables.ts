@@ -1,0 +1,3 @@
+export type BrowseTables = Record<never, never>;
+
+export const BROWSE_SCHEMA: string[] = [];
