@@ -1,0 +1,90 @@
+import { webcrypto } from "node:crypto";
+import { Worker } from "node:worker_threads";
+import { builtPath } from "../../built";
+import type { Hashing } from "../ports";
+import type { HashReply, HashRequest } from "./messages";
+
+const IDLE_MS = 10_000;
+
+/** One thread, started on demand and ended when it has been idle for a while. */
+class HashThread {
+  private worker: Worker | undefined;
+  private idleTimer: NodeJS.Timeout | undefined;
+  private readonly waiting: ((reply: HashReply) => void)[] = [];
+  /** Running hashes, whose state lives in the thread. */
+  streams = 0;
+
+  get load(): number {
+    return this.waiting.length;
+  }
+
+  async ask(request: HashRequest): Promise<string> {
+    clearTimeout(this.idleTimer);
+    const worker = this.worker ?? this.spawn();
+    worker.ref();
+    const reply = await new Promise<HashReply>((resolve) => {
+      this.waiting.push(resolve);
+      worker.postMessage(request, request.kind === "update" ? [request.bytes.buffer] : []);
+    });
+    if (this.load === 0) {
+      worker.unref();
+      clearTimeout(this.idleTimer);
+      if (this.streams === 0) this.idleTimer = setTimeout(() => void this.close(), IDLE_MS).unref();
+    }
+    if ("failure" in reply) throw Object.assign(new Error(reply.failure.message), reply.failure);
+    return reply.value;
+  }
+
+  async close(message = "Hashing was stopped."): Promise<void> {
+    const { worker } = this;
+    this.worker = undefined;
+    clearTimeout(this.idleTimer);
+    worker?.removeAllListeners("message");
+    for (const resolve of this.waiting.splice(0)) resolve({ failure: { message } });
+    await worker?.terminate();
+  }
+
+  private spawn(): Worker {
+    this.worker = new Worker(builtPath("hash-worker.js"), { execArgv: [] });
+    this.worker.on("message", (reply: HashReply) => this.waiting.shift()?.(reply));
+    this.worker.on("error", (error) => void this.close(error.message));
+    return this.worker;
+  }
+}
+
+/** Only a view of a whole buffer can be handed to a thread without taking other data with it. */
+function transferable(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+  const { buffer } = bytes;
+  const whole = buffer instanceof ArrayBuffer && buffer.byteLength === bytes.byteLength;
+  return whole ? new Uint8Array(buffer) : new Uint8Array(bytes);
+}
+
+/** Running hashes have a thread of their own, so that reading a large file never holds up an upload. */
+export function workerHashing(fileThreads = 2): Hashing {
+  const streaming = new HashThread();
+  const readers = Array.from({ length: fileThreads }, () => new HashThread());
+  let lastStream = 0;
+  return {
+    start() {
+      const stream = ++lastStream;
+      streaming.streams++;
+      return {
+        update: async (bytes) =>
+          void (await streaming.ask({ kind: "update", stream, bytes: transferable(bytes) })),
+        digest() {
+          streaming.streams--;
+          return streaming.ask({ kind: "digest", stream });
+        },
+      };
+    },
+    ofFile: (path) =>
+      readers.reduce((best, reader) => (reader.load < best.load ? reader : best)).ask({ kind: "file", path }),
+    ofEach: (contents) =>
+      Promise.all(
+        contents.map(async (bytes) =>
+          Buffer.from(await webcrypto.subtle.digest("SHA-256", bytes)).toString("hex"),
+        ),
+      ),
+    close: async () => void (await Promise.all([streaming, ...readers].map((thread) => thread.close()))),
+  };
+}
