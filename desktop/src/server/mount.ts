@@ -1,0 +1,66 @@
+import {
+  BINARY_ROUTES,
+  HomewardError,
+  JSON_ROUTES,
+  type JsonRoute,
+  MAX_JSON_BYTES,
+  type ParsedInput,
+  parse,
+  parseJson,
+  type RouteReply,
+} from "@homeward/protocol";
+import type { HonoRequest } from "hono";
+import type { z } from "zod";
+import { readBody } from "./body";
+import type { Bindings, PairedApp, PairedContext } from "./context";
+
+export function jsonReply(value: unknown, status = 200): Response {
+  return new Response(JSON.stringify(value), { status, headers: { "content-type": "application/json" } });
+}
+
+/** On a socket, `bytes` are written as they are, with no copy. */
+export function binaryReply(bytes: Uint8Array): Response {
+  return new Response(bytes as Uint8Array<ArrayBuffer>, {
+    headers: { "content-type": "application/octet-stream" },
+  });
+}
+
+export function errorReply(error: unknown): Response {
+  const known = HomewardError.from(error);
+  return jsonReply(known.toBody(), known.status);
+}
+
+/** The query of a GET or DELETE, otherwise the JSON body, of which an empty one stands for `{}`. */
+export async function readInput<Input>(
+  c: { req: HonoRequest; env: Bindings },
+  schema: z.ZodType<Input>,
+  limit = MAX_JSON_BYTES,
+): Promise<Input> {
+  if (["GET", "HEAD", "DELETE"].includes(c.req.method)) return parse(schema, c.req.query());
+  const body = await readBody(c, limit);
+  return body.length === 0 ? parse(schema, {}) : parseJson(schema, body);
+}
+
+/** Mounts a route of `JSON_ROUTES`. A handler refuses by throwing a `HomewardError`. */
+export function mountJson<Name extends keyof typeof JSON_ROUTES>(
+  app: PairedApp,
+  name: Name,
+  handle: (input: ParsedInput<Name>, c: PairedContext) => RouteReply<Name> | Promise<RouteReply<Name>>,
+): void {
+  const { method, path, input }: JsonRoute = JSON_ROUTES[name];
+  app.on(method, path, async (c) =>
+    jsonReply(await handle((await readInput(c, input)) as ParsedInput<Name>, c)),
+  );
+}
+
+/** Mounts a route of `BINARY_ROUTES`, whose handler reads its own body and makes its own reply. */
+export function mountBinary(
+  app: PairedApp,
+  name: keyof typeof BINARY_ROUTES,
+  handle: (c: PairedContext) => Promise<Response>,
+): void {
+  const { method, path } = BINARY_ROUTES[name];
+  if (method !== "HEAD") app.on(method, path, handle);
+  // Hono routes a HEAD as a GET.
+  else app.get(path, (c, next) => (c.req.method === "HEAD" ? handle(c) : next()));
+}
