@@ -1,0 +1,12 @@
+export * from "./bytes";
+export * from "./fakes/clock";
+export * from "./fakes/files";
+export * from "./fakes/network";
+export * from "./fakes/notifier";
+export * from "./fakes/photos";
+export * from "./fakes/ports";
+export * from "./fakes/storage";
+export * from "./needs";
+export * from "./paired-engine";
+export type { Fault, LoggedRequest } from "./stand-in/faults";
+export * from "./stand-in/stand-in";
