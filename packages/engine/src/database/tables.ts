@@ -18,12 +18,12 @@ export interface AssetRow {
   hashed: Generated<Flag>;
   /** Hashings begun and not ended. An asset that short runs cannot get through goes last. */
   hashStarts: Generated<number>;
-  /** Why it could not be read. */
+  /** Why it could not be read. It stays until a read succeeds. */
   error: ErrorCode | null;
   errorMessage: string | null;
   attempts: Generated<number>;
   retryAt: number | null;
-  /** This device has stored a part that no summary has counted yet. */
+  /** This device has sent bytes of it, and no summary has counted it yet. */
   unannounced: Generated<Flag>;
 }
 
@@ -35,6 +35,8 @@ export interface PartRow {
   sha256: string;
   sizeBytes: number;
   exact: Flag;
+  /** What the computer last said of this content. Null means that it must be asked. */
+  holding: BlobState | null;
 }
 
 export interface JobRow {
@@ -69,51 +71,21 @@ export interface CoreTables {
   /** Single facts, through `Facts`. */
   facts: { key: string; value: string };
   /** The enabled albums. */
-  albums: { id: string; lastScanAt: number | null };
+  albums: { id: string; isCamera: Flag; lastScanAt: number | null };
   assets: AssetRow;
   parts: PartRow;
-  /** What the computer last said of some content. No row means that it must be asked. */
-  holdings: { sha256: string; state: BlobState };
   jobs: JobRow;
   /** The hash of an uploaded file, good while its version lasts. */
   fileHashes: { uri: string; version: string; sha256: string };
-  /** A view. `error` is set for `failed`. */
-  assetStates: { id: string; state: AssetState; error: ErrorCode | null };
+  /** Transfers whose staging the computer has yet to be told to free. */
+  abandoned: { id: string };
+  /** A view of every asset. */
+  assetStates: { id: string; state: AssetState };
+  /** A view of the assets that are not synced, which costs nothing for those that are. */
+  unsynced: {
+    id: string;
+    state: Exclude<AssetState, "synced">;
+    error: ErrorCode | null;
+    errorMessage: string | null;
+  };
 }
-
-export const CORE_SCHEMA = [
-  "CREATE TABLE facts (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID",
-  "CREATE TABLE albums (id TEXT PRIMARY KEY, lastScanAt INTEGER) WITHOUT ROWID",
-  `CREATE TABLE assets (
-    id TEXT PRIMARY KEY, version TEXT NOT NULL, filename TEXT NOT NULL, isVideo INTEGER NOT NULL,
-    createdAt INTEGER NOT NULL, width INTEGER NOT NULL, height INTEGER NOT NULL, durationSec REAL,
-    hashed INTEGER NOT NULL DEFAULT 0, hashStarts INTEGER NOT NULL DEFAULT 0,
-    error TEXT, errorMessage TEXT, attempts INTEGER NOT NULL DEFAULT 0, retryAt INTEGER,
-    unannounced INTEGER NOT NULL DEFAULT 0
-  ) WITHOUT ROWID`,
-  "CREATE INDEX assetsByDate ON assets (createdAt DESC)",
-  "CREATE INDEX assetsToHash ON assets (hashStarts, createdAt DESC) WHERE hashed = 0 AND error IS NULL",
-  "CREATE INDEX assetsUnreadable ON assets (retryAt) WHERE error IS NOT NULL",
-  `CREATE TABLE parts (
-    assetId TEXT NOT NULL REFERENCES assets (id) ON DELETE CASCADE, key TEXT NOT NULL, role TEXT NOT NULL,
-    name TEXT NOT NULL, sha256 TEXT NOT NULL, sizeBytes INTEGER NOT NULL, exact INTEGER NOT NULL,
-    PRIMARY KEY (assetId, key)
-  ) WITHOUT ROWID`,
-  "CREATE INDEX partsByHash ON parts (sha256)",
-  "CREATE TABLE holdings (sha256 TEXT PRIMARY KEY, state TEXT NOT NULL) WITHOUT ROWID",
-  `CREATE TABLE jobs (
-    id TEXT PRIMARY KEY, direction TEXT NOT NULL, purpose TEXT NOT NULL, rank INTEGER NOT NULL,
-    name TEXT NOT NULL, sourcePath TEXT NOT NULL, destPath TEXT NOT NULL, assetId TEXT,
-    sizeBytes INTEGER NOT NULL, sha256 TEXT, spec TEXT NOT NULL, bytesDone INTEGER NOT NULL, state TEXT NOT NULL,
-    error TEXT, errorMessage TEXT, attempts INTEGER NOT NULL, retryAt INTEGER, outcome TEXT, settledAt INTEGER
-  )`,
-  "CREATE INDEX jobsInOrder ON jobs (state, rank)",
-  "CREATE INDEX jobsByHash ON jobs (sha256)",
-  "CREATE TABLE fileHashes (uri TEXT PRIMARY KEY, version TEXT NOT NULL, sha256 TEXT NOT NULL) WITHOUT ROWID",
-  `CREATE VIEW assetStates AS
-    SELECT id, error, CASE
-      WHEN error = 'only_in_cloud' THEN 'inCloud'
-      WHEN error IS NOT NULL THEN 'failed'
-      ELSE 'pending' END AS state
-    FROM assets`,
-];
