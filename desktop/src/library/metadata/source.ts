@@ -1,0 +1,8 @@
+import type { MediaFacts } from "@homeward/protocol";
+
+export interface MediaSource {
+  size: number;
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+export type FoundFacts = { [Fact in keyof MediaFacts]?: MediaFacts[Fact] | null };
