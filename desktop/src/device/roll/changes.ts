@@ -1,0 +1,45 @@
+/** A burst of events gives one scan, and a long copy one every so often. */
+const GATHER_MS = 250;
+
+/** Tells of changes under a folder, and holds back what is still being written. */
+export class Changes {
+  private readonly listeners = new Set<() => void>();
+  private timer: NodeJS.Timeout | undefined;
+
+  constructor(
+    private readonly root: string,
+    private readonly options: { settleMs: number; startedAt: number; onError(error: unknown): void },
+  ) {}
+
+  /**
+   * Whether something that last changed at that time may still be growing; if so, the listeners hear again later.
+   * Without listeners, nobody would come back for it, so only what changed after `startedAt` is held back.
+   */
+  isUnsettled(changedAt: number): boolean {
+    const { settleMs, startedAt } = this.options;
+    if (Math.abs(Date.now() - changedAt) >= settleMs) return false;
+    this.announce(settleMs);
+    return this.listeners.size > 0 || changedAt > startedAt;
+  }
+
+  subscribe(listener: () => void): () => void {
+    const watching = import("@parcel/watcher").then(({ default: watcher }) =>
+      watcher.subscribe(this.root, () => this.announce(GATHER_MS)),
+    );
+    // Whatever changed while the watch was being set up.
+    watching.then(() => this.announce(GATHER_MS), this.options.onError);
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+      watching.then((watch) => watch.unsubscribe()).catch(() => {});
+    };
+  }
+
+  private announce(delayMs: number): void {
+    if (this.listeners.size === 0) return;
+    this.timer ??= setTimeout(() => {
+      this.timer = undefined;
+      for (const listener of this.listeners) listener();
+    }, delayMs).unref();
+  }
+}

@@ -1,0 +1,178 @@
+import { realpathSync, unlinkSync } from "node:fs";
+import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
+import type { AssetSummary, PhotoLibrary } from "@homeward/engine";
+import {
+  baseName,
+  HomewardError,
+  joinPath,
+  mediaTypeOf,
+  type NamedPart,
+  parentPath,
+} from "@homeward/protocol";
+import pLimit from "p-limit";
+import { readError, reading, writing } from "../file-errors";
+import { hasUnreadableName, unreadableName, walkFolders } from "../walk";
+import { listAlbums, WHOLE_ROLL } from "./albums";
+import { type Asset, assetsAmong, inspectAsset } from "./asset";
+import { Changes } from "./changes";
+import { Listings, listAfresh } from "./listings";
+import { saveAsset } from "./save";
+
+export { WHOLE_ROLL };
+
+const PAGE_ASSETS = 2000;
+const SAVED_ALBUM = "Homeward";
+export const SETTLE_MS = 2000;
+
+export interface RollOptions {
+  /** How long a file must have stood still to be offered. That holds while anyone is subscribed. */
+  settleMs?: number;
+  /** With this, it also holds for every file that changes after that time. */
+  startedAt?: number;
+  /** With this, what cannot be read below an album is counted in the census and does not fail the scan. */
+  skipsUnreadable?: boolean;
+  /** A watch that could not be set up, or a file that could not be removed. */
+  onError?(error: unknown): void;
+}
+
+/** What the last scan met, beside the assets that it listed. */
+export interface Census {
+  /** The files of the listed assets. */
+  files: number;
+  /** Other kinds of file, links and special files. */
+  ignored: number;
+  /** The paths, relative to the roll, of files that are still being written. */
+  unsettled: string[];
+  unreadable: HomewardError[];
+}
+
+export interface FolderRoll extends PhotoLibrary {
+  census(): Census;
+}
+
+function summaryOf(id: string, { version, modifiedAt }: Asset): AssetSummary {
+  const filename = baseName(id);
+  const isVideo = mediaTypeOf(filename)?.kind === "video";
+  return { id, version, filename, isVideo, createdAt: modifiedAt, width: 0, height: 0, durationSec: null };
+}
+
+/** A folder as a camera roll. An asset's id is the path of its original, relative to the folder. */
+export function folderRoll(path: string, options: RollOptions = {}): FolderRoll {
+  const { settleMs = SETTLE_MS, startedAt = Number.POSITIVE_INFINITY, onError = () => {} } = options;
+  const changes = new Changes(path, { settleMs, startedAt, onError });
+  const listings = new Listings();
+  const savingInTurn = pLimit(1);
+  /** The version that `parts` last gave, which is the one that a proof is about. */
+  const lastAsked = new Map<string, string>();
+  let census: Census = { files: 0, ignored: 0, unsettled: [], unreadable: [] };
+
+  function absolute(relative: string): string {
+    if (relative.split("/").includes(".."))
+      throw new HomewardError("source_missing", `${relative} is not in ${path}.`);
+    return join(path, relative);
+  }
+
+  function find(id: string, list: (folder: string) => Map<string, NamedPart[]>): Asset | null {
+    const folder = absolute(parentPath(id));
+    const parts = list(folder).get(baseName(id));
+    return parts ? inspectAsset(folder, parts) : null;
+  }
+
+  function* scan(albumId: string, tally: Census): Generator<AssetSummary> {
+    const unreadable = (error: HomewardError) => {
+      if (!options.skipsUnreadable) throw error;
+      tally.unreadable.push(error);
+    };
+    const start = albumId === WHOLE_ROLL ? "" : albumId;
+    absolute(start);
+    for (const { folder, entries } of walkFolders(path, start, unreadable)) {
+      const folderPath = join(path, folder);
+      tally.ignored += entries.filter((entry) => !entry.isDirectory()).length;
+      for (const [name, parts] of assetsAmong(entries)) {
+        tally.ignored -= parts.length;
+        try {
+          const asset = inspectAsset(folderPath, parts);
+          if (!asset) {
+            if (hasUnreadableName(name)) throw unreadableName(join(folderPath, name));
+          } else if (changes.isUnsettled(asset.changedAt)) {
+            tally.unsettled.push(...parts.map((part) => joinPath(folder, part.name)));
+          } else {
+            tally.files += parts.length;
+            yield summaryOf(joinPath(folder, name), asset);
+          }
+        } catch (error) {
+          unreadable(readError(error, folderPath));
+        }
+      }
+    }
+  }
+
+  function removeIfUnchanged(id: string, list: (folder: string) => Map<string, NamedPart[]>): boolean {
+    try {
+      const asset = find(id, list);
+      if (!asset || asset.version !== lastAsked.get(id)) return false;
+      // A folder that has been swapped for a link leads to files that are not the roll's.
+      if (realpathSync.native(asset.folder) !== join(realpathSync.native(path), parentPath(id))) return false;
+      // The original goes last, so that what a failure leaves is still this asset.
+      for (const { name } of asset.parts.toReversed()) unlinkSync(join(asset.folder, name));
+      lastAsked.delete(id);
+      return true;
+    } catch (error) {
+      onError(error);
+      return false;
+    }
+  }
+
+  return {
+    census: () => census,
+    access: async () => "full",
+    albums: async () => listAlbums(path),
+    async listAssets(albumId, onPage) {
+      listings.clear();
+      const tally: Census = { files: 0, ignored: 0, unsettled: [], unreadable: [] };
+      let page: AssetSummary[] = [];
+      for (const summary of scan(albumId, tally)) {
+        if (page.push(summary) < PAGE_ASSETS) continue;
+        await onPage(page);
+        await setImmediate();
+        page = [];
+      }
+      if (page.length > 0) await onPage(page);
+      census = tally;
+    },
+    subscribe: (listener) => changes.subscribe(listener),
+
+    async parts(id) {
+      const asset = await reading(id, () => find(id, (folder) => listings.of(folder)));
+      if (!asset || changes.isUnsettled(asset.changedAt)) {
+        lastAsked.delete(id);
+        return null;
+      }
+      lastAsked.set(id, asset.version);
+      return { version: asset.version, parts: asset.parts.map((part) => ({ key: part.name, ...part })) };
+    },
+    async facts(id) {
+      const { readMediaFacts } = await import("../../library/metadata");
+      const file = absolute(id);
+      return reading(file, () => readMediaFacts(file));
+    },
+    openPart: async (id, key) => ({ uri: absolute(joinPath(parentPath(id), key)), exact: true }),
+    releasePart: async () => {},
+
+    poster: async () => null,
+    async remove(ids) {
+      const fresh = new Map<string, Map<string, NamedPart[]>>();
+      const listOnce = (folder: string) => {
+        const assets = fresh.get(folder) ?? listAfresh(folder);
+        fresh.set(folder, assets);
+        return assets;
+      };
+      return ids.filter((id) => removeIfUnchanged(id, listOnce));
+    },
+    save(parts, takenAt) {
+      const folder = join(path, SAVED_ALBUM);
+      return savingInTurn(() => writing(folder, () => saveAsset(folder, parts, takenAt)));
+    },
+  };
+}
