@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { useStore } from "zustand";
+import { Pill } from "@/components/ui";
+import { useEngine } from "@/hooks/use-engine";
+import type { BackupSummary } from "./describe-backup";
+import { useBackupSummary } from "./use-backup-summary";
+
+const AT_REST = new Set<BackupSummary["kind"]>(["done", "partial", "empty"]);
+
+/** The backup's state in a word or, while that is at rest, the other transfers'. Opens Transfers. */
+export function StatusPill() {
+  const { t } = useTranslation("backup");
+  const { transfers } = useEngine();
+  const unfinished = useStore(transfers.state, (state) => state.unfinished);
+  const failed = useStore(transfers.state, (state) => state.failed);
+
+  let { kind, word, tone } = useBackupSummary();
+  if (AT_REST.has(kind) && unfinished > 0) [word, tone] = [t("pill.left", { count: unfinished }), "accent"];
+  else if (AT_REST.has(kind) && failed > 0) [word, tone] = [t("pill.failed", { count: failed }), "danger"];
+
+  return (
+    <Pressable
+      role="button"
+      testID="status-pill"
+      aria-label={t("pill.label", { status: word })}
+      onPress={() => router.navigate("/transfers")}
+      className="min-h-11 max-w-[50%] justify-center active:opacity-70"
+    >
+      <Pill label={word} tone={tone} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Engine, Revisions } from "@homeward/engine";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useEffect, useRef, useState } from "react";
+import { useStore } from "zustand";
+import { useEngine } from "./use-engine";
+
+interface Options {
+  enabled?: boolean;
+  /** Shows the last key's answer while a new key loads. True by default. */
+  keepPrevious?: boolean;
+}
+
+/**
+ * Reads from the engine, and again whenever `topic`'s revision rises. The last answer stays meanwhile, also
+ * beside an error. A read under way is never dropped for a newer one, so a busy backup cannot starve it.
+ */
+export function useEngineQuery<T>(
+  topic: keyof Revisions,
+  key: readonly unknown[],
+  read: (engine: Engine) => Promise<T>,
+  { enabled = true, keepPrevious = true }: Options = {},
+) {
+  const engine = useEngine();
+  const revision = useStore(engine.revisions, (revisions) => revisions[topic]);
+  const query = useQuery({
+    queryKey: [topic, ...key],
+    queryFn: () => read(engine),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+
+  const { isFetching, refetch } = query;
+  const readAt = useRef(revision);
+  useEffect(() => {
+    if (!enabled || isFetching || readAt.current === revision) return;
+    readAt.current = revision;
+    void refetch({ cancelRefetch: false });
+  }, [enabled, isFetching, refetch, revision]);
+
+  return query;
+}
+
+const PAGE_ROWS = 100;
+
+/** A long list that grows by a page each time its end is reached. */
+export function useGrowingList<T>(
+  topic: keyof Revisions,
+  key: readonly unknown[],
+  read: (engine: Engine, page: { offset: number; limit: number }) => Promise<T[]>,
+) {
+  const [limit, setLimit] = useState(PAGE_ROWS);
+  const query = useEngineQuery(topic, [...key, limit], (engine) => read(engine, { offset: 0, limit }));
+  const loadMore = () => {
+    if (query.data?.length === limit) setLimit(limit + PAGE_ROWS);
+  };
+  return { query, loadMore };
+}
