@@ -81,6 +81,9 @@ export interface LocksApi {
   setPin(path: string, pin: string | null, currentPin?: string): Promise<void>;
 }
 
+/** The unit of `cacheLimitMB`, as phones show sizes. */
+export const BYTES_PER_MB = 1_000_000;
+
 export type CacheKind = "thumbnail" | "preview" | "poster" | "file" | "share";
 
 export interface CacheUsage {
@@ -136,7 +139,10 @@ export interface DownloadsApi {
   open(file: RemoteFile, options?: OpenOptions): Promise<Lease>;
   /** The shown part of an asset on this device, as a file for playing or sharing. */
   openLocal(assetId: string, options?: OpenOptions): Promise<Lease>;
-  /** "Download": queues them, to be stored as the storage mode says, across restarts. */
+  /**
+   * "Download": queues them, to be stored as the storage mode says, across restarts. In `serverOnly` mode it
+   * rejects with `too_large`, after queueing the rest, if one is larger than the cache.
+   */
   fetch(files: RemoteFile[]): Promise<void>;
   /** Where this content is on the device now. */
   whereIs(sha256: string): Promise<"kept" | "cache" | null>;

@@ -1,0 +1,35 @@
+import type { Core } from "../core";
+import { onAbort } from "../lib/abort";
+import { Alarm } from "../lib/async";
+
+/**
+ * Background work that asks the computer one question after another. It runs at once after a quiet spell, then
+ * rests for as many milliseconds as `work` gives, so that a backup's stream of changes cannot keep it busy.
+ * Returns the function that asks for a run.
+ */
+export function createErrand({ ports, spawn, closing }: Core, work: () => Promise<number>): () => void {
+  let busy = false;
+  let wanted = false;
+  const alarm = new Alarm(ports.clock, () => {
+    busy = false;
+    if (wanted) ask();
+  });
+  onAbort(closing, () => alarm.clear());
+
+  async function run() {
+    let restMs = 0;
+    try {
+      restMs = await work();
+    } finally {
+      if (!closing.aborted) alarm.set(restMs);
+    }
+  }
+
+  function ask() {
+    wanted = busy;
+    if (busy || closing.aborted) return;
+    busy = true;
+    spawn(run());
+  }
+  return ask;
+}
