@@ -1,0 +1,6 @@
+declare module "heic-decode" {
+  /** Upright RGBA pixels. */
+  export default function decode(input: {
+    buffer: Uint8Array;
+  }): Promise<{ width: number; height: number; data: Uint8ClampedArray }>;
+}
