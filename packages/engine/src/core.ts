@@ -15,7 +15,8 @@ import type { ServerClient } from "./client/server-client";
 import type { CoreTables } from "./database/tables";
 import type { Ports } from "./ports";
 
-export type Database = Kysely<CoreTables & BrowseTables>;
+export type Tables = CoreTables & BrowseTables;
+export type Database = Kysely<Tables>;
 
 /** Single stored facts, as JSON. Pass a transaction to write one together with other rows. */
 export interface Facts {

@@ -34,7 +34,7 @@ export function measureBacklog({ db }: Runtime): Promise<Backlog> {
     .selectFrom("jobs")
     .select([
       sql<number>`count(*)`.as("jobs"),
-      sql<number>`total(retryAt IS NULL)`.as("ready"),
+      sql<number>`total(retryAt IS NULL AND error IS NOT 'disk_full')`.as("ready"),
       sql<number>`total((retryAt IS NULL) * sizeBytes)`.as("bytes"),
     ])
     .where("state", "=", "queued")

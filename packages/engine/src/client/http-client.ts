@@ -76,11 +76,6 @@ export function createServerClient({
   session,
   onError,
 }: ClientOptions): ServerClient {
-  const requests = new Set<AbortController>();
-  onAbort(signal, () => {
-    for (const request of requests) request.abort();
-  });
-
   const http = axios.create({
     // By default axios would send a Uint8Array's whole backing buffer, and read every reply as text.
     transformRequest: [],
@@ -107,9 +102,7 @@ export function createServerClient({
     given: Exchange,
   ): Promise<TransportResponse> {
     const request = new AbortController();
-    requests.add(request);
-    if (signal.aborted) request.abort();
-    const stopListening = onAbort(given.signal, () => request.abort());
+    const listening = [signal, given.signal].map((cause) => onAbort(cause, () => request.abort()));
     const params: Record<string, string | number | undefined> = { id: given.id, ...given.params };
     const body = given.json === undefined ? given.sealed : encodeJson(given.json);
     try {
@@ -136,8 +129,7 @@ export function createServerClient({
       const error = HomewardError.from(thrown);
       throw onError?.(error) ?? error;
     } finally {
-      stopListening();
-      requests.delete(request);
+      for (const stop of listening) stop();
     }
   }
 

@@ -1,7 +1,6 @@
 // Many rows travel as one JSON parameter: one statement, one trip over a phone's bridge, no limit on variables.
 import { type Insertable, sql, type Updateable } from "kysely";
-import type { Database } from "../core";
-import type { CoreTables } from "./tables";
+import type { Database, Tables } from "../core";
 
 /** The right side of an `in`. */
 export const among = (values: string[]) =>
@@ -14,10 +13,10 @@ function selectRows(rows: object[], columns: string[]) {
 }
 
 /** Rows all have the first one's columns. @param onConflict what follows `ON CONFLICT`; by default rows replace. */
-export async function insertRows<Table extends keyof CoreTables>(
+export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
-  rows: Insertable<CoreTables[Table]>[],
+  rows: Insertable<Tables[Table]>[],
   onConflict?: string,
 ): Promise<void> {
   if (!rows[0]) return;
@@ -31,7 +30,7 @@ export async function insertRows<Table extends keyof CoreTables>(
 export async function updateRows<Table extends "jobs" | "assets">(
   db: Database,
   table: Table,
-  rows: (Updateable<CoreTables[Table]> & { id: string })[],
+  rows: (Updateable<Tables[Table]> & { id: string })[],
   only = "true",
 ): Promise<void> {
   if (!rows[0]) return;

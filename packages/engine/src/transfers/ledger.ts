@@ -86,6 +86,7 @@ export class Ledger {
 
   announce(jobs: JobRow[]): void {
     this.runtime.changed("transfers");
+    if (jobs.some((job) => job.purpose === BACKUP)) this.runtime.changed("media", "backup");
     for (const job of jobs) {
       this.restarts.delete(job.id);
       for (const listener of this.listeners) listener(toTransferJob(job));

@@ -14,6 +14,8 @@ export interface Exclusions {
   /** Large content that is on its way: a second file with it waits, and is then a copy on the computer. */
   uploadingHashes: string[];
   downloadsOnly: boolean;
+  /** Batches keep the link busy already, so a few small files wait for more to be hashed and go with them. */
+  fullBatchesOnly: boolean;
 }
 
 function readyJobs(db: Database, { runningIds, uploadingHashes, downloadsOnly }: Exclusions) {
@@ -43,7 +45,8 @@ export async function nextWork(db: Database, exclusions: Exclusions): Promise<Re
   const batch: ReadyJob[] = [];
   let contentRoom = CHUNK_BYTES;
   let headerRoom = MAX_FRAME_HEADER_BYTES;
-  for (const job of await ready.limit(likelyCount).execute()) {
+  const following = await ready.limit(likelyCount).execute();
+  for (const job of following) {
     if (job.purpose !== first.purpose) break;
     const headerBytes =
       HEADER_BYTES_A_FILE + BYTES_A_CHARACTER * (job.destPath.length + job.sourcePath.length);
@@ -52,5 +55,7 @@ export async function nextWork(db: Database, exclusions: Exclusions): Promise<Re
     contentRoom -= job.sizeBytes;
     headerRoom -= headerBytes;
   }
-  return batch;
+  const couldGrow =
+    batch.length === following.length && batch.length < likelyCount && contentRoom > CHUNK_BYTES / 2;
+  return couldGrow && first.direction === "up" && exclusions.fullBatchesOnly ? [] : batch;
 }

@@ -176,12 +176,14 @@ export async function createQueue(
     },
     async retry(id) {
       const [job] = await move(["failed", "cancelled"], AGAIN).where("id", "=", id).execute();
+      runtime.changed("media", "backup");
       wake(job?.rank);
     },
     async retryFailed() {
       await move(["failed", "cancelled"], AGAIN)
         .where((where) => where.or([where("state", "=", "failed"), where("purpose", "=", BACKUP)]))
         .execute();
+      runtime.changed("media", "backup");
       wake();
     },
     async pauseAll() {

@@ -22,6 +22,8 @@ import { uploadLarge } from "./upload-large";
 const HOLD_OFF_MS = [100, 500, 1000, 2000, 5000];
 const LONGEST_HOLD_OFF_MS = 30_000;
 
+const BATCHES_THAT_FILL_THE_LINK = 3;
+
 interface Underway {
   jobs: ReadyJob[];
   stop(): void;
@@ -118,11 +120,13 @@ export class Runner {
 
   private exclusions(): Exclusions {
     const jobs = [...this.underway].flatMap((work) => work.jobs);
+    const batches = [...this.underway].filter((work) => !work.jobs.some(isChunked));
     return {
       runningIds: jobs.map((job) => job.id),
       uploadingHashes: jobs
         .filter((job) => job.direction === "up" && isChunked(job))
         .map((job) => job.sha256),
+      fullBatchesOnly: batches.length >= BATCHES_THAT_FILL_THE_LINK,
       downloadsOnly: this.runtime.settings.state.getState().paused,
     };
   }
@@ -150,7 +154,7 @@ export class Runner {
       const stillWanted = !signal.aborted && !this.obstacle && interruptions === this.interruptions;
       if (jobs[0] && client && stillWanted) this.start(jobs[0], jobs, client, slot, signal);
       else slot.release();
-      if (!client) return;
+      if (!client || jobs.length === 0) return;
     }
   });
 
