@@ -1,0 +1,1 @@
+export { KeptScreen as default } from "@/components/files/kept-screen";
