@@ -22,24 +22,24 @@ export class RecordingNotifier implements Notifier {
     return this.history.filter(({ notice, silent }) => !silent && (!kind || notice.kind === kind)).length;
   }
 
-  show: Notifier["show"] = async (id, notice, { silent }) => {
+  async show(id: string, notice: Notice, { silent }: { silent: boolean }): Promise<void> {
     this.showing.set(id, notice);
     this.history.push({ id, notice, silent });
-  };
+  }
 
-  schedule: Notifier["schedule"] = async (id, notice, at) => {
+  async schedule(id: string, notice: Notice, at: number): Promise<void> {
     this.#unschedule(id);
     const cancel = this.#clock.after(at - this.#clock.now(), () => {
       this.scheduled.delete(id);
       void this.show(id, notice, { silent: false });
     });
     this.scheduled.set(id, { notice, at, cancel });
-  };
+  }
 
-  dismiss: Notifier["dismiss"] = async (id) => {
+  async dismiss(id: string): Promise<void> {
     this.#unschedule(id);
     this.showing.delete(id);
-  };
+  }
 
   #unschedule(id: string): void {
     this.scheduled.get(id)?.cancel();

@@ -1,5 +1,5 @@
-import type { KeyValue, Sql } from "@homeward/engine";
-import Database from "better-sqlite3";
+import { openSql } from "@homeward/desktop/device/sql";
+import type { KeyValue } from "@homeward/engine";
 
 export class MemoryKeyValue implements KeyValue {
   readonly values = new Map<string, string>();
@@ -16,14 +16,4 @@ export class MemoryKeyValue implements KeyValue {
   }
 }
 
-export function memorySql(): Sql {
-  const database = new Database(":memory:");
-  return {
-    async execute(statement, parameters) {
-      const prepared = database.prepare(statement);
-      if (prepared.reader) return prepared.all(parameters);
-      prepared.run(parameters);
-      return [];
-    },
-  };
-}
+export const memorySql = () => openSql(":memory:");

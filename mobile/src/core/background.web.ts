@@ -1,0 +1,2 @@
+// A browser has no background task: the demo works while its page is open.
+export {};
