@@ -1,5 +1,5 @@
 import type { Engine, Revisions } from "@homeward/engine";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, type RefetchOptions, useQuery } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { useEngine } from "./use-engine";
@@ -10,25 +10,13 @@ interface Options {
   keepPrevious?: boolean;
 }
 
-/**
- * Reads from the engine, and again whenever `topic`'s revision rises. The last answer stays meanwhile, also
- * beside an error. A read under way is never dropped for a newer one, so a busy backup cannot starve it.
- */
-export function useEngineQuery<T>(
+/** Refetches when `topic`'s revision rises. A read under way is left to finish, so a busy backup cannot starve it. */
+export function useFollowRevision(
   topic: keyof Revisions,
-  key: readonly unknown[],
-  read: (engine: Engine) => Promise<T>,
-  { enabled = true, keepPrevious = true }: Options = {},
-) {
-  const engine = useEngine();
-  const revision = useStore(engine.revisions, (revisions) => revisions[topic]);
-  const query = useQuery({
-    queryKey: [topic, ...key],
-    queryFn: () => read(engine),
-    enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-  });
-
+  query: { isFetching: boolean; refetch(options: RefetchOptions): unknown },
+  enabled = true,
+): void {
+  const revision = useStore(useEngine().revisions, (revisions) => revisions[topic]);
   const { isFetching, refetch } = query;
   const readAt = useRef(revision);
   useEffect(() => {
@@ -36,7 +24,23 @@ export function useEngineQuery<T>(
     readAt.current = revision;
     void refetch({ cancelRefetch: false });
   }, [enabled, isFetching, refetch, revision]);
+}
 
+/** Reads from the engine, and again as `topic` changes. The last answer stays meanwhile, also beside an error. */
+export function useEngineQuery<T>(
+  topic: keyof Revisions,
+  key: readonly unknown[],
+  read: (engine: Engine) => Promise<T>,
+  { enabled = true, keepPrevious = true }: Options = {},
+) {
+  const engine = useEngine();
+  const query = useQuery({
+    queryKey: [topic, ...key],
+    queryFn: () => read(engine),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  useFollowRevision(topic, query, enabled);
   return query;
 }
 

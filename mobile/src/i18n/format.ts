@@ -1,3 +1,4 @@
+import { BYTES_PER_MB } from "@homeward/engine";
 import dayjs, { type ConfigType } from "dayjs";
 import localizedFormat from "dayjs/plugin/localizedFormat";
 import relativeTime from "dayjs/plugin/relativeTime";
@@ -24,7 +25,7 @@ export function formatBytes(bytes: number): string {
 
 /** Always in MB. Only nothing at all reads as 0. */
 export function formatMegabytes(bytes: number): string {
-  const value = bytes === 0 ? 0 : Math.max(0.1, bytes / 1e6);
+  const value = bytes === 0 ? 0 : Math.max(0.1, bytes / BYTES_PER_MB);
   return i18n.t("units.megabyte", { value: formatNumber(value, value < 100 ? 1 : 0) });
 }
 

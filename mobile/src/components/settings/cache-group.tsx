@@ -1,4 +1,4 @@
-import type { CacheKind } from "@homeward/engine";
+import { BYTES_PER_MB, type CacheKind } from "@homeward/engine";
 import { ACCENTS, type AccentName } from "@homeward/theme";
 import { useMutation } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
@@ -23,7 +23,7 @@ const KINDS: { kind: CacheKind; hue: AccentName }[] = [
   { kind: "share", hue: "pink" },
 ];
 
-const limitText = (megabytes: number) => formatBytes(megabytes * 1e6);
+const limitText = (megabytes: number) => formatBytes(megabytes * BYTES_PER_MB);
 
 export function CacheGroup() {
   const { t } = useTranslation("settings");

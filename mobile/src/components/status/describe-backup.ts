@@ -28,13 +28,8 @@ export interface BackupSummary {
   action?: BackupAction;
 }
 
-const NEEDS_OWNER = new Set<ErrorCode>([
-  "disk_full",
-  "drive_missing",
-  "photo_access_denied",
-  "local_network_denied",
-  "unsupported_protocol",
-]);
+/** These pass by themselves, and what is backed up stays so. Any other reason needs the owner. */
+const PASSING = new Set<ErrorCode>(["no_wifi", "unreachable", "busy", "only_in_cloud"]);
 
 const MENDED_BY: Partial<Record<ErrorCode, BackupAction>> = {
   unreachable: "reconnect",
@@ -63,9 +58,10 @@ export function describeBackup(
 
   if (connection.status === "untrusted") return stopped(connection.reason, "review");
   const offline = connection.status === "offline";
-  const reason = offline ? connection.reason : status.reason;
+  const reason =
+    offline && (!status.reason || PASSING.has(status.reason)) ? connection.reason : status.reason;
   if (status.access === "denied") return stopped("photo_access_denied", "openSettings");
-  if (reason && NEEDS_OWNER.has(reason)) return stopped(reason, MENDED_BY[reason]);
+  if (reason && !PASSING.has(reason)) return stopped(reason, MENDED_BY[reason]);
 
   if (phase === "paused") {
     return {
@@ -88,7 +84,14 @@ export function describeBackup(
       action: manual ? "backUpNow" : "chooseAlbums",
     };
   }
-  if (reason && (offline || phase === "waiting") && reason !== "only_in_cloud") {
+  const checking = {
+    kind: "checking",
+    tone: "muted",
+    word: t("pill.checking"),
+    title: t("title.checking"),
+  } as const;
+  if (phase === "scanning") return checking;
+  if (reason && reason !== "only_in_cloud") {
     const title = complete
       ? doneTitle
       : total === 0
@@ -103,7 +106,7 @@ export function describeBackup(
       action: MENDED_BY[reason],
     };
   }
-  if (left > 0 && phase !== "scanning") {
+  if (left > 0) {
     return {
       kind: "working",
       tone: "accent",
@@ -111,9 +114,7 @@ export function describeBackup(
       title: t("title.working", { count: left }),
     };
   }
-  if (phase === "scanning" || connection.status === "connecting") {
-    return { kind: "checking", tone: "muted", word: t("pill.checking"), title: t("title.checking") };
-  }
+  if (connection.status === "connecting") return checking;
   if (failed > 0) {
     return {
       kind: "failed",

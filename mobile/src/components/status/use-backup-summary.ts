@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { platform } from "@/core/platform";
-import { useBackupStatus, useConnection, useEngine } from "@/hooks/use-engine";
+import { useBackupStatus, useConnection, useEngine, useSettings } from "@/hooks/use-engine";
 import { codeText } from "@/i18n/errors";
 import { attempt, toast } from "@/stores/toast";
 import { type BackupAction, describeBackup } from "./describe-backup";
@@ -9,7 +9,10 @@ import { warnUntrusted } from "./untrusted-warning";
 
 export function useBackupSummary() {
   const { t } = useTranslation("backup");
-  return describeBackup(useBackupStatus(), useConnection(), t);
+  const { paused } = useSettings();
+  const summary = describeBackup(useBackupStatus(), useConnection(), t);
+  // Jobs that were paused one by one are resumed on their own rows.
+  return summary.action === "resume" && !paused ? { ...summary, action: undefined } : summary;
 }
 
 /** The label and the work of each thing that a status can offer. */
