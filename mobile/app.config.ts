@@ -2,8 +2,10 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import type { ExpoConfig } from "expo/config";
 
-const APP_ID = "app.homeward.mobile";
+/** Apple gives an id to one team only, so whoever signs the app can set their own. */
+const APP_ID = process.env.HOMEWARD_APP_ID || "app.homeward.mobile";
 const LOCALES = join(__dirname, "src/locales");
+const PRIVATE_RANGES = ["10.0.0.0/8", "172.16.0.0/12", "192.168.0.0/16"];
 
 /** The texts of iOS's permission prompts, for each language that has them. */
 const prompts: Record<string, Record<string, string>> = Object.fromEntries(
@@ -12,9 +14,11 @@ const prompts: Record<string, Record<string, string>> = Object.fromEntries(
     .filter(({ file }) => existsSync(file))
     .map(({ language, file }) => [
       language === "zh" ? "zh-Hans" : language,
-      JSON.parse(readFileSync(file, "utf8")),
+      JSON.parse(readFileSync(file, "utf8")).prompts,
     ]),
 );
+
+const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
   name: "Homeward",
@@ -28,15 +32,72 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(Object.entries(prompts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
-    infoPlist: { ...prompts.en, NSBonjourServices: ["_homeward._tcp"] },
+    appleTeamId: process.env.HOMEWARD_APPLE_TEAM_ID,
+    infoPlist: {
+      ...prompts.en,
+      CFBundleLocalizations: Object.keys(prompts),
+      NSBonjourServices: ["_homeward._tcp"],
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        // Despite its name, this is also what lets an app trust a self-signed certificate, here by its pin.
+        NSExceptionDomains: Object.fromEntries(
+          PRIVATE_RANGES.map((range) => [range, { NSExceptionAllowsInsecureHTTPLoads: true }]),
+        ),
+      },
+    },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#108F7A" },
+    permissions: android("ACCESS_NETWORK_STATE", "ACCESS_LOCAL_NETWORK", "CHANGE_WIFI_MULTICAST_STATE"),
+    // Declared by the template or a library, and not used.
+    blockedPermissions: android(
+      "ACCESS_NOTIFICATION_POLICY",
+      "SCHEDULE_EXACT_ALARM",
+      "SYSTEM_ALERT_WINDOW",
+      "WRITE_EXTERNAL_STORAGE",
+    ),
   },
-  web: { output: "single" },
-  plugins: [["expo-router", { root: "./src/app" }]],
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    "expo-router",
+    "expo-background-task",
+    "expo-localization",
+    "react-native-quick-crypto",
+    // From Android 11 the system itself confirms a deletion, and files can be read by their path.
+    ["expo-build-properties", { android: { minSdkVersion: 30 } }],
+    [
+      "expo-media-library",
+      {
+        granularPermissions: ["photo", "video"],
+        isAccessMediaLocationEnabled: true,
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
+    // Its backup rules also keep our files and database out of a transfer to a new phone.
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#121E20" },
+      },
+    ],
+    [
+      "react-native-notify-kit",
+      {
+        android: {
+          foregroundService: { types: ["dataSync"] },
+          icons: [{ name: "ic_notification", path: "./assets/notification-icon.png", type: "small" }],
+        },
+      },
+    ],
+    "./plugins/with-release-signing",
+  ],
 };
 
 export default config;
