@@ -3,12 +3,11 @@ import type { Engine } from "@homeward/engine";
 import { HomewardError } from "@homeward/protocol";
 import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { AppRoot } from "@/components/root/app-root";
 import { CrashScreen } from "@/components/root/crash-screen";
 import { getEngine } from "@/core/engine";
 import { EngineContext } from "@/hooks/use-engine";
-import { followLanguage } from "@/i18n";
 import { FONTS } from "@/lib/fonts";
 
 void preventAutoHideAsync();
@@ -22,7 +21,6 @@ export default function RootLayout() {
   useEffect(() => {
     getEngine().then(setEngine, (error) => setFailure(HomewardError.from(error)));
   }, []);
-  useLayoutEffect(() => (engine ? followLanguage(engine.settings.state) : undefined), [engine]);
 
   if (failure) throw failure;
   if (!engine || !(fontsLoaded || fontError)) return null;

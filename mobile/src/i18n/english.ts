@@ -7,6 +7,7 @@ import notifications from "@/locales/en/notifications.json";
 import photos from "@/locales/en/photos.json";
 import settings from "@/locales/en/settings.json";
 import setup from "@/locales/en/setup.json";
+import system from "@/locales/en/system.json";
 import transfers from "@/locales/en/transfers.json";
 import viewer from "@/locales/en/viewer.json";
 
@@ -21,6 +22,7 @@ export const english = {
   photos,
   settings,
   setup,
+  system,
   transfers,
   viewer,
 };
