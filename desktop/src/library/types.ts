@@ -77,17 +77,19 @@ export interface ReadableCopy {
 
 export type LibraryRouteName = Exclude<keyof typeof JSON_ROUTES, "status" | "unpair">;
 
-/** What a paired device may do: one method a route. `id` is the `:id` of the routes under `/transfers`. */
-export type DeviceApi = {
+/** `id` is the `:id` of the routes under `/transfers`. */
+export type JsonHandlers = {
   [Name in LibraryRouteName]: (
     caller: Caller,
     input: ParsedInput<Name>,
     id: string,
   ) => Promise<RouteReply<Name>>;
-} & {
+};
+
+/** What a paired device may do: one method a route. */
+export type DeviceApi = JsonHandlers & {
   status(): Promise<Omit<ServerStatus, "name">>;
   headBlob(sha256: string): Promise<BlobState>;
-  /** Takes over `bytes`, which the caller must not use again. */
   putChunk(caller: Caller, id: string, index: number, bytes: Uint8Array): Promise<void>;
   getChunk(caller: Caller, id: string, index: number): Promise<Uint8Array>;
   uploadBatch(caller: Caller, files: FrameItem<Upload>[]): Promise<BatchResult[]>;

@@ -1,32 +1,37 @@
 import { createHash, type Hash } from "node:crypto";
 import { closeSync, openSync, readSync } from "node:fs";
 import { parentPort } from "node:worker_threads";
+import type { ByteRange } from "../ports";
 import type { HashReply, HashRequest } from "./messages";
 
 const running = new Map<number, Hash>();
-const block = Buffer.allocUnsafeSlow(512 * 1024);
+const block = Buffer.allocUnsafeSlow(256 * 1024);
 
-function hashFile(path: string): string {
-  const hash = createHash("sha256");
+function feed(hash: Hash, path: string, { offset, length }: ByteRange): Hash {
   const file = openSync(path, "r");
   try {
-    for (let length = readSync(file, block); length > 0; length = readSync(file, block)) {
-      hash.update(block.subarray(0, length));
+    for (let done = 0; done < length; ) {
+      const read = readSync(file, block, 0, Math.min(block.length, length - done), offset + done);
+      if (read === 0) break;
+      hash.update(block.subarray(0, read));
+      done += read;
     }
+    return hash;
   } finally {
     closeSync(file);
   }
-  return hash.digest("hex");
 }
 
 function answer(request: HashRequest): string {
-  if (request.kind === "file") return hashFile(request.path);
+  if (request.kind === "file") {
+    return feed(createHash("sha256"), request.path, { offset: 0, length: Infinity }).digest("hex");
+  }
   const hash = running.get(request.stream) ?? createHash("sha256");
   if (request.kind === "digest") {
     running.delete(request.stream);
     return hash.digest("hex");
   }
-  running.set(request.stream, hash.update(request.bytes));
+  running.set(request.stream, feed(hash, request.path, request.range));
   return "";
 }
 
@@ -38,7 +43,5 @@ parentPort?.on("message", (request: HashRequest) => {
     const { message, code } = error as NodeJS.ErrnoException;
     reply = { failure: { message, code } };
   }
-  // Handing the bytes back lets the busier heap free them; this one would seldom collect.
-  const spent = request.kind === "update" ? [request.bytes.buffer] : [];
-  parentPort?.postMessage({ ...reply, spent }, spent);
+  parentPort?.postMessage(reply);
 });

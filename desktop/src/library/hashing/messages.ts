@@ -1,6 +1,8 @@
+import type { ByteRange } from "../ports";
+
 export type HashRequest =
   | { kind: "file"; path: string }
-  | { kind: "update"; stream: number; bytes: Uint8Array<ArrayBuffer> }
+  | { kind: "add"; stream: number; path: string; range: ByteRange }
   | { kind: "digest"; stream: number };
 
 /** A worker answers in the order asked. */

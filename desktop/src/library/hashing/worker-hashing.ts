@@ -1,10 +1,12 @@
-import { webcrypto } from "node:crypto";
+import { createHash, webcrypto } from "node:crypto";
 import { Worker } from "node:worker_threads";
 import { builtPath } from "../../built";
 import type { Hashing } from "../ports";
 import type { HashReply, HashRequest } from "./messages";
 
 const IDLE_MS = 10_000;
+/** Below this, handing bytes to another thread costs more than hashing them. */
+const INLINE_BYTES = 64 * 1024;
 
 /** One thread, started on demand and ended when it has been idle for a while. */
 class HashThread {
@@ -24,7 +26,7 @@ class HashThread {
     worker.ref();
     const reply = await new Promise<HashReply>((resolve) => {
       this.waiting.push(resolve);
-      worker.postMessage(request, request.kind === "update" ? [request.bytes.buffer] : []);
+      worker.postMessage(request);
     });
     if (this.load === 0) {
       worker.unref();
@@ -52,25 +54,17 @@ class HashThread {
   }
 }
 
-/** Only a view of a whole buffer can be handed to a thread without taking other data with it. */
-function transferable(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
-  const { buffer } = bytes;
-  const whole = buffer instanceof ArrayBuffer && buffer.byteLength === bytes.byteLength;
-  return whole ? new Uint8Array(buffer) : new Uint8Array(bytes);
-}
-
 /** Running hashes have a thread of their own, so that reading a large file never holds up an upload. */
 export function workerHashing(fileThreads = 2): Hashing {
   const streaming = new HashThread();
   const readers = Array.from({ length: fileThreads }, () => new HashThread());
   let lastStream = 0;
   return {
-    start() {
+    start(path) {
       const stream = ++lastStream;
       streaming.streams++;
       return {
-        update: async (bytes) =>
-          void (await streaming.ask({ kind: "update", stream, bytes: transferable(bytes) })),
+        add: async (range) => void (await streaming.ask({ kind: "add", stream, path, range })),
         digest() {
           streaming.streams--;
           return streaming.ask({ kind: "digest", stream });
@@ -79,12 +73,10 @@ export function workerHashing(fileThreads = 2): Hashing {
     },
     ofFile: (path) =>
       readers.reduce((best, reader) => (reader.load < best.load ? reader : best)).ask({ kind: "file", path }),
-    ofEach: (contents) =>
-      Promise.all(
-        contents.map(async (bytes) =>
-          Buffer.from(await webcrypto.subtle.digest("SHA-256", bytes)).toString("hex"),
-        ),
-      ),
+    ofBytes: async (bytes) =>
+      bytes.length <= INLINE_BYTES
+        ? createHash("sha256").update(bytes).digest("hex")
+        : Buffer.from(await webcrypto.subtle.digest("SHA-256", bytes)).toString("hex"),
     close: async () => void (await Promise.all([streaming, ...readers].map((thread) => thread.close()))),
   };
 }

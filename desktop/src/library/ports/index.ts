@@ -8,13 +8,13 @@ export interface FileStat {
   /** When the file last changed in any way. No program can set it. */
   ctimeMs: number;
   inode: number;
+  /** How many names the file has. */
+  links: number;
 }
 
-export interface OpenFile {
-  write(bytes: Uint8Array, position: number): Promise<void>;
-  setModified(mtimeMs: number): Promise<void>;
-  flush(): Promise<void>;
-  close(): Promise<void>;
+export interface ByteRange {
+  offset: number;
+  length: number;
 }
 
 export interface NewFile {
@@ -27,16 +27,18 @@ export interface NewFile {
 export interface Disk {
   /** Null when nothing is there. Does not follow a link at the last name. */
   stat(path: string): Promise<FileStat | null>;
-  /** `stat` for each path, in order. */
-  statAll(paths: string[]): Promise<(FileStat | null)[]>;
   realPath(path: string): Promise<string>;
   list(folder: string): Promise<string[]>;
-  /** Up to `length` bytes from `position`, or the whole file. */
-  read(path: string, range?: { position: number; length: number }): Promise<Uint8Array>;
-  /** For writing, keeping what it holds. Makes the file if there is none. */
-  open(path: string): Promise<OpenFile>;
+  /** As much of the range as exists, or the whole file. */
+  read(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Writes and flushes a file that does not exist yet. */
   create(file: NewFile): Promise<FileStat>;
+  /** Makes an empty file that does not exist yet. */
+  begin(path: string): Promise<void>;
+  /** Into a file that exists. */
+  write(path: string, bytes: Uint8Array, offset: number): Promise<void>;
+  /** Flushes a file, after setting its date if one is given. */
+  flushFile(path: string, mtimeMs?: number): Promise<FileStat>;
   /** A clone where the file system has them, and never a hard link. */
   copy(from: string, to: string): Promise<void>;
   /** Its parent must exist. */
@@ -59,18 +61,18 @@ export interface Clock {
 }
 
 export interface RunningHash {
-  /** May take over `bytes`. Resolves once they are hashed. */
-  update(bytes: Uint8Array): Promise<void>;
+  /** Hashes the file's next range. */
+  add(range: ByteRange): Promise<void>;
   /** Lower-case hex. Ends the hash, so call it also to abandon one. */
   digest(): Promise<string>;
 }
 
 /** SHA-256, off the main thread where there are others. */
 export interface Hashing {
-  start(): RunningHash;
+  /** For a file that is still being written. */
+  start(path: string): RunningHash;
   ofFile(path: string): Promise<string>;
-  /** Leaves `contents` usable. */
-  ofEach(contents: Uint8Array[]): Promise<string[]>;
+  ofBytes(bytes: Uint8Array): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -82,5 +84,9 @@ export interface LibraryPorts {
   /** Throws while another process holds the lock. Returns the function that lets go of it. */
   lockInstance(path: string): () => void;
   /** Reports absolute paths that may have changed, or `root` when changes were missed. Resolves to its stop. */
-  watch(root: string, onChange: (paths: string[]) => void): Promise<() => Promise<void>>;
+  watch(
+    root: string,
+    onChange: (paths: string[]) => void,
+    isKnownFile: (path: string) => boolean,
+  ): Promise<() => Promise<void>>;
 }
