@@ -21,6 +21,7 @@ export interface Asset {
   /** The original comes first. */
   parts: NamedPart[];
   version: string;
+  sizeBytes: number;
   modifiedAt: number;
   /** When any part last changed in any way. */
   changedAt: number;
@@ -28,7 +29,7 @@ export interface Asset {
 
 /** Opens no file. Null when a part is no longer an ordinary file. */
 export function inspectAsset(folder: string, parts: NamedPart[]): Asset | null {
-  const asset = { folder, parts, version: "", modifiedAt: 0, changedAt: 0 };
+  const asset = { folder, parts, version: "", sizeBytes: 0, modifiedAt: 0, changedAt: 0 };
   for (const { name, role } of parts) {
     const path = folder + sep + name;
     try {
@@ -36,6 +37,7 @@ export function inspectAsset(folder: string, parts: NamedPart[]): Asset | null {
       if (!stats.isFile()) return null;
       if (role === "original") asset.modifiedAt = Math.round(stats.mtimeMs);
       asset.version += role === "original" ? fileVersion(stats) : `/${name}/${fileVersion(stats)}`;
+      asset.sizeBytes += stats.size;
       asset.changedAt = Math.max(asset.changedAt, stats.ctimeMs);
     } catch (error) {
       if (isMissing(error)) return null;

@@ -36,20 +36,29 @@ export interface RollOptions {
   onError?(error: unknown): void;
 }
 
-/** What the last scan met, beside the assets that it listed. */
+/** What the last scan met. */
 export interface Census {
-  /** The files of the listed assets. */
-  files: number;
+  /** The parts of each listed asset, by its id. */
+  assets: Map<string, NamedPart[]>;
+  bytes: number;
   /** Other kinds of file, links and special files. */
   ignored: number;
-  /** The paths, relative to the roll, of files that are still being written. */
-  unsettled: string[];
+  /** The assets that are still being written, whether the scan or a later look found that. */
+  unsettled: Map<string, NamedPart[]>;
   unreadable: HomewardError[];
 }
 
 export interface FolderRoll extends PhotoLibrary {
   census(): Census;
 }
+
+const emptyCensus = (): Census => ({
+  assets: new Map(),
+  bytes: 0,
+  ignored: 0,
+  unsettled: new Map(),
+  unreadable: [],
+});
 
 function summaryOf(id: string, { version, modifiedAt }: Asset): AssetSummary {
   const filename = baseName(id);
@@ -65,7 +74,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
   const savingInTurn = pLimit(1);
   /** The version that `parts` last gave, which is the one that a proof is about. */
   const lastAsked = new Map<string, string>();
-  let census: Census = { files: 0, ignored: 0, unsettled: [], unreadable: [] };
+  let census = emptyCensus();
 
   function absolute(relative: string): string {
     if (relative.split("/").includes(".."))
@@ -90,16 +99,18 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
       const folderPath = join(path, folder);
       tally.ignored += entries.filter((entry) => !entry.isDirectory()).length;
       for (const [name, parts] of assetsAmong(entries)) {
+        const id = joinPath(folder, name);
         tally.ignored -= parts.length;
         try {
           const asset = inspectAsset(folderPath, parts);
           if (!asset) {
             if (hasUnreadableName(name)) throw unreadableName(join(folderPath, name));
           } else if (changes.isUnsettled(asset.changedAt)) {
-            tally.unsettled.push(...parts.map((part) => joinPath(folder, part.name)));
+            tally.unsettled.set(id, parts);
           } else {
-            tally.files += parts.length;
-            yield summaryOf(joinPath(folder, name), asset);
+            tally.assets.set(id, parts);
+            tally.bytes += asset.sizeBytes;
+            yield summaryOf(id, asset);
           }
         } catch (error) {
           unreadable(readError(error, folderPath));
@@ -130,7 +141,8 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
     albums: async () => listAlbums(path),
     async listAssets(albumId, onPage) {
       listings.clear();
-      const tally: Census = { files: 0, ignored: 0, unsettled: [], unreadable: [] };
+      census.unsettled.clear();
+      const tally = { ...emptyCensus(), unsettled: census.unsettled };
       let page: AssetSummary[] = [];
       for (const summary of scan(albumId, tally)) {
         if (page.push(summary) < PAGE_ASSETS) continue;
@@ -145,8 +157,10 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
 
     async parts(id) {
       const asset = await reading(id, () => find(id, (folder) => listings.of(folder)));
-      if (!asset || changes.isUnsettled(asset.changedAt)) {
-        lastAsked.delete(id);
+      lastAsked.delete(id);
+      if (!asset) return null;
+      if (changes.isUnsettled(asset.changedAt)) {
+        census.unsettled.set(id, asset.parts);
         return null;
       }
       lastAsked.set(id, asset.version);

@@ -54,13 +54,26 @@ function factsOf(tags: ExpandedTags): FoundFacts {
   return { takenAt, width, height };
 }
 
-export async function readPhotoFacts(source: MediaSource): Promise<FoundFacts> {
-  const readTags = async (length: number) =>
-    ExifReader.load(await source.read(0, Math.min(length, source.size)), { expanded: true, includeTags });
+/** A WebP without the extended header has no metadata, and its size is in the picture's own first bytes. */
+function plainWebpSize(head: Buffer): FoundFacts | null {
+  const kind = head.length >= 30 && head.toString("latin1", 8, 16);
+  if (kind === "WEBPVP8 ")
+    return { width: head.readUInt16LE(26) & 0x3fff, height: head.readUInt16LE(28) & 0x3fff };
+  if (kind !== "WEBPVP8L") return null;
+  const bits = head.readUInt32LE(21);
+  return { width: (bits & 0x3fff) + 1, height: ((bits >> 14) & 0x3fff) + 1 };
+}
 
-  const tags = await readTags(HEAD_BYTES);
+export async function readPhotoFacts(source: MediaSource): Promise<FoundFacts> {
+  const readStart = (length: number) => source.read(0, Math.min(length, source.size));
+  const tagsIn = (bytes: Buffer) => ExifReader.load(bytes, { expanded: true, includeTags });
+
+  const head = await readStart(HEAD_BYTES);
+  const webpSize = plainWebpSize(head);
+  if (webpSize) return webpSize;
+  const tags = tagsIn(head);
   const facts = factsOf(tags);
   // A JPEG's size comes after all its metadata, so with the size there is no date left to find.
   const complete = tags.file?.FileType?.value === "jpeg" ? tags.file["Image Width"] : facts.takenAt;
-  return complete || source.size <= HEAD_BYTES ? facts : factsOf(await readTags(MOST_BYTES));
+  return complete || source.size <= HEAD_BYTES ? facts : factsOf(tagsIn(await readStart(MOST_BYTES)));
 }

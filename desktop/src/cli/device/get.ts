@@ -1,0 +1,43 @@
+import { mkdir, utimes } from "node:fs/promises";
+import { resolve } from "node:path";
+import { HomewardError } from "@homeward/protocol";
+import { writing } from "../../device/file-errors";
+import { fail, report, showStatus } from "../output";
+import { planDownload } from "./download-plan";
+import { aboutFile, Jobs, summaryLine } from "./jobs";
+import { libraryPath, shownPath, withRemote } from "./remote";
+import { claimDatabase, interruption, noteStop } from "./session";
+
+export function get(typed: string, dir: string): Promise<void> {
+  const path = libraryPath(typed);
+  if (dir === "") throw new HomewardError("bad_request", "A folder's path cannot be empty.");
+  const target = resolve(dir);
+  const sql = claimDatabase("get", [path, target], "The same download");
+
+  return withRemote(async (remote, engine) => {
+    const entries = path === "" ? await remote.list("") : [await remote.entry(path)];
+    await writing(target, () => mkdir(target, { recursive: true }));
+    showStatus("Listing files…");
+    const plan = await planDownload(remote, entries, target);
+
+    const jobs = new Jobs(
+      engine,
+      plan.files.reduce((sum, file) => sum + file.sizeBytes, 0),
+    );
+    await jobs.adopt(await engine.transfers.download(plan.files));
+    await jobs.run(interruption());
+    await Promise.allSettled(
+      plan.madeFolders.map((folder) => utimes(folder.path, new Date(), folder.modifiedAt)),
+    );
+
+    for (const { message } of plan.failures) fail(message);
+    for (const job of jobs.failures) fail(aboutFile(shownPath(job.sourcePath), job.errorMessage));
+    const { moved: downloaded, skipped, failed: unfetched } = jobs.counts;
+    const failed = unfetched + plan.failures.length;
+    if (failed > 0) process.exitCode = 1;
+    report(
+      { downloaded, skipped, failed, ...noteStop(engine, jobs.stoppedBy) },
+      summaryLine(downloaded, "downloaded", { "already here": skipped, failed }),
+    );
+  }, sql);
+}

@@ -1,0 +1,64 @@
+import { resolve } from "node:path";
+import type { Engine } from "@homeward/engine";
+import { HomewardError, parentPath } from "@homeward/protocol";
+import { describeError, fail, report, showStatus, warn } from "../output";
+import { aboutFile, Jobs, summaryLine } from "./jobs";
+import { libraryPath, type Remote, shownPath, withRemote } from "./remote";
+import { claimDatabase, interruption, noteStop } from "./session";
+import { planUpload } from "./upload-plan";
+
+/** A tree can reach into a locked folder below its target. Gives whether anything is worth another run. */
+async function retryLocked(jobs: Jobs, remote: Remote, { files, transfers }: Engine) {
+  const opened = new Map<string, boolean>();
+  for (const { id, destPath } of jobs.failures.filter((job) => job.error === "folder_locked")) {
+    const folder = parentPath(destPath);
+    if (!opened.has(folder)) {
+      opened.set(folder, await remote.unlocking(() => files.ensureFolder(folder)).then(Boolean, () => false));
+    }
+    if (opened.get(folder)) await transfers.retry(id);
+  }
+  return [...opened.values()].includes(true);
+}
+
+export function put(paths: string[], options: { to?: string; replace?: boolean }): Promise<void> {
+  const into = libraryPath(options.to ?? "");
+  const onClash = options.replace ? "replace" : "keepBoth";
+  if (paths.includes("")) throw new HomewardError("bad_request", "A path cannot be empty.");
+  const sources = [...new Set(paths.map((path) => resolve(path)))].sort();
+  const sql = claimDatabase("put", [into, onClash, ...sources], "The same upload");
+
+  return withRemote(async (remote, engine) => {
+    const target = into === "" ? null : await remote.find(into);
+    if (target && !target.isFolder)
+      throw new HomewardError("name_taken", `${shownPath(into)} is a file, not a folder.`);
+    if (target?.locked) await remote.unlocking(() => engine.files.list(target.path));
+
+    showStatus("Listing files…");
+    const plan = planUpload(sources, into);
+    for (const path of plan.ignored) warn(`Left out ${path}: it is a link or a special file.`);
+    const failures = plan.failures.map(({ message }) => message);
+
+    const signal = interruption();
+    const jobs = new Jobs(engine, plan.bytes);
+    const ids = await engine.transfers.upload(plan.files.map((file) => ({ ...file, onClash })));
+    await jobs.adopt(ids);
+    await jobs.run(signal);
+    if (!jobs.stoppedBy && (await retryLocked(jobs, remote, engine))) await jobs.run(signal);
+
+    for (const folder of jobs.stoppedBy ? [] : plan.emptyFolders) {
+      await remote
+        .unlocking(() => engine.files.ensureFolder(folder))
+        .catch((error) => failures.push(aboutFile(shownPath(folder), describeError(error).message)));
+    }
+
+    failures.forEach(fail);
+    for (const job of jobs.failures) fail(aboutFile(job.sourcePath, job.errorMessage));
+    const { moved: uploaded, skipped, failed: unsent } = jobs.counts;
+    const failed = unsent + failures.length;
+    if (failed > 0) process.exitCode = 1;
+    report(
+      { uploaded, skipped, failed, ...noteStop(engine, jobs.stoppedBy) },
+      summaryLine(uploaded, "uploaded", { "already there": skipped, failed }),
+    );
+  }, sql);
+}
