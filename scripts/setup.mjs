@@ -11,7 +11,7 @@ const installed = new URL("node_modules/.pnpm/lock.yaml", root);
 const preparing = process.argv.includes("--prepare");
 
 function run(command) {
-  const env = { ...process.env, HOMEWARD_SETTING_UP: "1" };
+  const env = { ...process.env };
   // `npm install --global` passes these down, and they would make the nested installs global too.
   for (const name of ["global", "location", "prefix"]) delete env[`npm_config_${name}`];
   // Standard output belongs to whatever is being set up, as with `npm pack --json`.
@@ -19,8 +19,8 @@ function run(command) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-// pnpm runs `prepare` too.
-if (process.env.HOMEWARD_SETTING_UP) process.exit(0);
+// pnpm runs `prepare` too, in the middle of its own install.
+if (preparing && /pnpm(\.\w+)?$/.test(process.env.npm_execpath ?? "")) process.exit(0);
 
 if (!existsSync(installed) || !readFileSync(installed).equals(readFileSync(wanted))) {
   const options = `--frozen-lockfile --config.confirm-modules-purge=false ${preparing ? WITHOUT_THE_PHONE : ""}`;

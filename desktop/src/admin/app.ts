@@ -11,7 +11,7 @@ const MAX_BODY_BYTES = 32 * 1024;
 
 const None = z.object({}).transform(() => undefined);
 const ById = z.object({ id: z.string().max(100) });
-const ByFolder = z.object({ path: z.string().min(1).max(4096) });
+const ByFolder = z.object({ path: z.string().max(4096) });
 
 const INPUTS: { [Name in AdminName]: z.ZodType<AdminInput<Name>[0]> } = {
   overview: None,

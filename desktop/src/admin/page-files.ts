@@ -1,23 +1,16 @@
-import { randomBytes } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { getMimeType } from "hono/utils/mime";
 import { builtPath } from "../built";
 
 const ASSET = /^\/assets\/\w[\w.-]*$/;
 
-function policy(nonce: string): string {
-  return [
-    "default-src 'none'",
-    "script-src 'self'",
-    `style-src 'self' 'nonce-${nonce}'`,
-    "img-src 'self'",
-    "font-src 'self'",
-    "connect-src 'self'",
-    "base-uri 'none'",
-    "form-action 'none'",
-    "frame-ancestors 'none'",
-  ].join("; ");
-}
+const POLICY = [
+  "default-src 'none'",
+  ...["script", "style", "img", "font", "connect"].map((kind) => `${kind}-src 'self'`),
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join("; ");
 
 /** The built page, which holds no secret: it gets the token from the fragment of its link. */
 export async function pageFile(path: string): Promise<Response | null> {
@@ -26,11 +19,10 @@ export async function pageFile(path: string): Promise<Response | null> {
   const name = isPage ? "/index.html" : path;
   const bytes = await readFile(builtPath(`window${name}`)).catch(() => null);
   if (!bytes) return null;
-  const nonce = randomBytes(16).toString("hex");
-  return new Response(isPage ? bytes.toString().replaceAll("__NONCE__", nonce) : bytes, {
+  return new Response(bytes, {
     headers: {
       "content-type": getMimeType(name) ?? "application/octet-stream",
-      "content-security-policy": policy(nonce),
+      "content-security-policy": POLICY,
       "cache-control": isPage ? "no-store" : "private, max-age=31536000, immutable",
       "cross-origin-opener-policy": "same-origin",
       "cross-origin-resource-policy": "same-origin",
