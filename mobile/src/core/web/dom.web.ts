@@ -1,7 +1,7 @@
 // The parts of a phone's system that the demo draws itself, over the app and outside React.
 
 const STYLES = `
-.system { font: 15px/1.35 system-ui, sans-serif; color: light-dark(#1c1c1e, #f2f2f7); color-scheme: light dark }
+.system { font: 14px/1.35 system-ui, sans-serif; color: light-dark(#1c1c1e, #f2f2f7); color-scheme: light dark }
 .system button, .system summary { font: inherit; color: inherit; background: none; border: 0; cursor: pointer }
 .system button { min-height: 44px; padding: 0 14px }
 .system button:active { opacity: .6 }
@@ -16,7 +16,7 @@ dialog.system form { display: flex; justify-content: space-around; margin-top: 1
   border-radius: 0 0 10px 10px; background: light-dark(#dcdce1, #3a3a3c) }
 .system-notice { display: flex; align-items: center; margin-top: 6px }
 .system-notice > :first-child { flex: 1; padding: 12px 0 12px 16px; text-align: start }
-.system-notice progress { width: 100% }
+.system-notice progress { width: 100%; accent-color: #3b82f6 }
 `;
 
 export function element<Tag extends keyof HTMLElementTagNameMap>(

@@ -1,15 +1,13 @@
 import type { ShownNotice } from "@homeward/testkit/bridge/api";
 import { i18n } from "@/i18n";
-import { describeNotice } from "../notice-text";
+import { describeNotice, type NoticeText } from "../notice-text";
 import { element } from "./dom.web";
 
 const HEADS_UP_MS = 5000;
 
-type Described = ReturnType<typeof describeNotice>;
-
 interface ShadeHandlers {
-  open(screen: Described["opens"]): void;
-  act(action: NonNullable<Described["action"]>["id"]): void;
+  open(screen: NoticeText["opens"]): void;
+  act(action: NonNullable<NoticeText["action"]>["id"]): void;
   dismiss(id: string): void;
 }
 
@@ -22,19 +20,14 @@ export function createShade({ open, act, dismiss }: ShadeHandlers) {
   let folding: ReturnType<typeof setTimeout> | undefined;
 
   function card({ id, notice }: ShownNotice): HTMLElement {
-    const { title, body, opens, action } = describeNotice(notice, i18n.getFixedT(null, "notifications"));
+    const { title, body, opens, action } = describeNotice(notice, i18n.t);
     const ongoing = notice.kind === "progress";
     const tap = () => {
       shade.open = false;
       if (!ongoing) dismiss(id);
       open(opens);
     };
-    const content = element(
-      "button",
-      { onclick: tap },
-      element("b", {}, title),
-      element("span", {}, body ?? ""),
-    );
+    const content = element("button", { onclick: tap }, element("b", {}, title), element("span", {}, body));
     if (ongoing) content.append(element("progress", { max: notice.total, value: notice.done }));
     const made = element("article", { className: "system-card system-notice" }, content);
     if (action) made.append(element("button", { onclick: () => act(action.id) }, action.title));

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, rm, symlink, writeFile } from "node:fs/promises";
 import { get } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -76,7 +76,9 @@ it("opens a socket only to its own page with the token", async () => {
 it("keeps the page inside the demo's folders", async () => {
   const { files, folders, fileUrl } = await openPage();
   const outside = `${folders.data}/../../private.txt`;
+  await symlink(outside, join(roll, "link.jpg"));
   for (const attempt of [
+    () => files.readStart(join(roll, "link.jpg"), 10),
     () => files.readStart(outside, 10),
     () => files.copy(outside, files.join(folders.data, "copy")),
     () => files.remove(outside),

@@ -54,7 +54,8 @@ export async function startBridge(phone: DemoPhone, webFolder: string): Promise<
   app.get(ASSET_PATH, async (request, response) =>
     response.type("jpeg").send(await phone.pictureOf(queryOf(request, "id"))),
   );
-  app.use(express.static(webFolder));
+  // Fonts are exported under the path of their package, which has `.pnpm` in it.
+  app.use(express.static(webFolder, { dotfiles: "allow" }));
   app.get("/{*screen}", (_, response) => response.sendFile("index.html", { root: webFolder }));
   app.use(((_error, _request, response, _next) =>
     response.headersSent

@@ -1,21 +1,31 @@
-import { resolve, sep } from "node:path";
+import { existsSync, realpathSync } from "node:fs";
+import { join, resolve, sep } from "node:path";
 import type { Files, PhotoLibrary } from "@homeward/engine";
 import { HomewardError } from "@homeward/protocol";
 
-/** What the page may touch: its own folders, and, for reading only, the files that the roll has handed it. */
-export class Confinement {
-  readonly #handedOut = new Set<string>();
+const isIn = (folder: string, path: string) => join(path, sep).startsWith(join(folder, sep));
 
-  constructor(private readonly ownFolders: string[]) {}
+function inside(folders: string[], path: string): string {
+  if (folders.some((folder) => isIn(folder, path))) return path;
+  throw new HomewardError("invalid_path", `${path} is outside the demo's folders.`);
+}
+
+/** What the page may touch: its own folders, and the roll for reading only. */
+export class Confinement {
+  constructor(
+    private readonly ownFolders: string[],
+    private readonly roll: string,
+  ) {}
 
   writable(uri: string): string {
-    const path = resolve(uri);
-    if (this.ownFolders.some((folder) => (path + sep).startsWith(folder + sep))) return path;
-    throw new HomewardError("invalid_path", `${uri} is outside the demo's folders.`);
+    return inside(this.ownFolders, resolve(uri));
   }
 
   readable(uri: string): string {
-    return this.#handedOut.has(uri) ? uri : this.writable(uri);
+    // The user's roll may hold links that lead anywhere.
+    if (isIn(this.roll, resolve(uri)) && existsSync(uri))
+      return inside([realpathSync(this.roll)], realpathSync(uri));
+    return inside([...this.ownFolders, this.roll], resolve(uri));
   }
 
   files(files: Files): Files {
@@ -39,14 +49,6 @@ export class Confinement {
   photos(photos: PhotoLibrary): PhotoLibrary {
     return {
       ...photos,
-      openPart: async (assetId, key, allowCloud) => {
-        if (!(await photos.parts(assetId))?.parts.some((part) => part.key === key)) {
-          throw new HomewardError("source_missing", `${assetId} has no part ${key}.`);
-        }
-        const file = await photos.openPart(assetId, key, allowCloud);
-        this.#handedOut.add(file.uri);
-        return file;
-      },
       save: async (parts, takenAt) =>
         photos.save(
           parts.map((part) => ({ ...part, uri: this.readable(part.uri) })),

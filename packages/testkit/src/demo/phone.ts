@@ -59,7 +59,7 @@ export class DemoPhone {
     for (const own of [folders.data, folders.cache, join(this.camera.roll, CAMERA_ALBUM)]) {
       mkdirSync(own, { recursive: true });
     }
-    this.confinement = new Confinement(Object.values(folders));
+    this.confinement = new Confinement(Object.values(folders), roll ?? this.camera.roll);
     const ownRoll = folderRoll(this.camera.roll, { settleMs: 0 });
     const photos = roll ? borrowedRoll(folderRoll(roll, { skipsUnreadable: true }), ownRoll) : ownRoll;
 
