@@ -4,7 +4,7 @@ import { HomewardError, INTERNAL_PREFIX, type NamedPart, parentPath } from "@hom
 import { readError } from "../../device/file-errors";
 import { type FolderRoll, folderRoll, WHOLE_ROLL } from "../../device/roll";
 import { walkFolders } from "../../device/walk";
-import { readMarker } from "../../library/drive/marker";
+import { readMarker } from "../../library/marker";
 import { nodeDisk } from "../../library/ports/node-disk";
 import { describeError, fail } from "../output";
 
