@@ -55,6 +55,8 @@ export interface BackupApi {
   scan(): Promise<void>;
   /** Scans, then backs up what is left, even with auto-sync off. Resolves once the scan has. */
   backUpNow(): Promise<void>;
+  /** Files, where `state` counts assets: how many the computer holds, and how many were deleted there. */
+  countParts(): Promise<{ held: number; deleted: number }>;
   /** Assets that could not be read or sent. */
   problems(page: { offset: number; limit: number }): Promise<BackupProblem[]>;
   /** Assets skipped because they were deleted from the computer. */

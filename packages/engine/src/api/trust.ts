@@ -36,7 +36,7 @@ export type ConnectionState =
   /** Only until the first attempt after a start has ended. */
   | { status: "connecting"; server: TrustedServer }
   | { status: "online"; server: TrustedServer }
-  /** `reason` is `no_wifi`, `unreachable`, `local_network_denied`, `drive_missing` or `unsupported_protocol`. */
+  /** `reason` is `no_wifi`, `unreachable`, `local_network_denied`, `busy`, `drive_missing` or `unsupported_protocol`. */
   | { status: "offline"; server: TrustedServer; reason: ErrorCode }
   | { status: "untrusted"; server: TrustedServer; reason: "identity_changed" | "device_removed" };
 

@@ -14,7 +14,7 @@ import type { Holdings } from "./holdings";
 import { photoOrigin } from "./photo-origin";
 import { measureBacklog } from "./planner";
 import { listAlbums, saveAlbums } from "./scanner";
-import { countAssets, estimateSeconds, phaseOf } from "./status";
+import { countAssets, countParts, estimateSeconds, phaseOf } from "./status";
 import { BackupWorker } from "./worker";
 
 const LAST_FINISHED = "backup.lastFinishedAt";
@@ -156,6 +156,7 @@ export async function createBackup(
       await runtime.activity.pending.track(worker.scan());
       request();
     },
+    countParts: () => countParts(db),
     problems: async (page) =>
       (await assetsThatAre("failed", page)).map((row) => ({
         ...toAssetRef(row),

@@ -44,6 +44,18 @@ export async function countAssets(db: Database): Promise<Counts> {
   };
 }
 
+export function countParts(db: Database): Promise<{ held: number; deleted: number }> {
+  // A later part of a deleted original is skipped with it, whatever is known of its own content.
+  const skipped = sql`assetId IN (SELECT id FROM unsynced WHERE state = 'deleted')`;
+  return db
+    .selectFrom("parts")
+    .select([
+      sql<number>`total(holding IS 'held')`.as("held"),
+      sql<number>`total(holding IS NOT 'held' AND ${skipped})`.as("deleted"),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
 export interface Circumstances {
   access: PhotoAccess;
   hasAlbums: boolean;

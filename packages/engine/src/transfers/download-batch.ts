@@ -48,7 +48,7 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
     const arrived = wanted.map((item, index) => ({ ...item, ...answers[index] }));
     await forEachFile(arrived, async ({ job, target, meta, bytes }) => {
       if (meta?.error) throw HomewardError.fromBody(meta.error);
-      if (!bytes || sha256Hex(crypto, bytes) !== job.sha256) throw wrongContent(job);
+      if (!bytes || sha256Hex(crypto, bytes) !== job.sha256) throw await wrongContent(task, job);
       task.progress(job, job.sizeBytes, job.sizeBytes);
       try {
         await files.write(target.partialUri, bytes);

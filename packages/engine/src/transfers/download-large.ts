@@ -52,7 +52,7 @@ export async function downloadLarge(task: Task, room: Room, job: ReadyJob): Prom
   const actual = hasher?.digest() ?? (await files.hash(target.partialUri, signal).catch(unwritable)).sha256;
   if (actual !== sha256 || (await files.stat(target.partialUri))?.sizeBytes !== sizeBytes) {
     await files.remove(target.partialUri);
-    throw wrongContent(job);
+    throw await wrongContent(task, job);
   }
   // Closing only frees the computer's handle, which it also does by itself.
   const closing = client.call("closeTransfer", {}, { id, signal }).catch(() => {});

@@ -2,6 +2,7 @@ import { HomewardError, INTERNAL_PREFIX, numberedName, roomNeeded } from "@homew
 import type { JobRow } from "../database/tables";
 import type { Files } from "../ports";
 import type { JobResult, ReadyJob } from "./jobs";
+import type { Task } from "./task";
 
 export interface DownloadSpec {
   folderUri: string;
@@ -10,8 +11,14 @@ export interface DownloadSpec {
 
 export const unwritable = (error: unknown) => Promise.reject(HomewardError.from(error, "target_unwritable"));
 
-export const wrongContent = (job: JobRow) =>
-  new HomewardError("hash_mismatch", `${job.name} arrived with other content than the computer had listed.`);
+/** Has the computer read the file again, so that a damaged one stops counting as backed up. */
+export async function wrongContent({ client, signal }: Task, job: ReadyJob): Promise<HomewardError> {
+  await client.call("verify", { hashes: [job.sha256] }, { signal, workBytes: job.sizeBytes });
+  return new HomewardError(
+    "hash_mismatch",
+    `${job.name} arrived with other content than the computer had listed.`,
+  );
+}
 
 /** The place on this device that a download goes to. Nothing there is ever overwritten. */
 export class DownloadTarget {

@@ -18,7 +18,7 @@ const SET_ASIDE_MS = 60_000;
 export type DownloadHandler = (job: TransferJob & { sha256: string }, uri: string) => Promise<void>;
 
 /** Whether the whole queue should hold off, as opposed to one job. */
-export const holdsUpQueue = ({ code }: HomewardError) => code === "busy" || isConnectionError(code);
+export const holdsUpQueue = ({ code }: HomewardError) => isConnectionError(code);
 
 /** Writes down how each try at a job ended, and decides whether and when it is tried again. */
 export class Ledger {

@@ -7,6 +7,7 @@ const EXPLANATIONS: Partial<Record<ErrorCode, string>> = {
   no_wifi: "There is no local network.",
   unreachable: "The computer does not answer. Check that it is awake, on this network, and running Homeward.",
   local_network_denied: "The system does not let Homeward use the local network.",
+  busy: "The computer is still reading its library. Try again in a while.",
   drive_missing: "The computer's library drive is missing. Plug it in again.",
   unsupported_protocol:
     "This device and the computer speak different protocol versions. Update the older one.",
