@@ -2,7 +2,7 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Engine } from "@homeward/engine";
 import type { ErrorCode } from "@homeward/protocol";
-import { type FolderRoll, SETTLE_MS } from "../../device/roll";
+import { type FolderRoll, SETTLE_MS, WHOLE_ROLL } from "../../device/roll";
 import { countOf } from "../format";
 import { fail, report, warn } from "../output";
 import { showProgress } from "../progress";
@@ -70,8 +70,8 @@ async function takeStock({ backup }: Engine, root: string, roll: FolderRoll, upl
   return { uploaded, skipped: Math.max(0, files - missing - uploaded), failed, ignored };
 }
 
-export async function backup(dir: string, { watch }: { watch?: boolean }): Promise<void> {
-  const { root, roll } = await openRoll(dir);
+export function backup(dir: string, { watch }: { watch?: boolean }): Promise<void> {
+  const { root, roll } = openRoll(dir);
   const sql = claimDatabase("roll", [root], `A backup of ${dir}`);
 
   return withEngine(
@@ -86,6 +86,7 @@ export async function backup(dir: string, { watch }: { watch?: boolean }): Promi
         state.subscribe(() => drawProgress(engine, roll)),
       );
 
+      await engine.backup.setAlbums([WHOLE_ROLL]);
       await engine.transfers.retryFailed();
       const signal = interruption();
       const stoppedBy = await (watch ? keepWatch(engine, root, signal) : runToEnd(engine, roll, signal));

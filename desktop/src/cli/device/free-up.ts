@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import type { HoldBackReason, Proof } from "@homeward/engine";
 import { deviceDatabases } from "../../device/open-engine";
+import { WHOLE_ROLL } from "../../device/roll";
 import { countOf, formatBytes } from "../format";
 import { fail, report, say } from "../output";
 import { showProgress } from "../progress";
@@ -21,8 +22,8 @@ const idsOf = ({ proven }: Proof) => proven.map(({ assetId }) => assetId);
 const onProgress = (done: number, total: number) =>
   showProgress({ label: "Checking both copies", done, total });
 
-export async function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
-  const { root, roll } = await openRoll(dir);
+export function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
+  const { root, roll } = openRoll(dir);
   // The records only explain a refusal, so the proof can do without them while a backup has the database.
   const sql = deviceDatabases().open("roll", [root]) ?? undefined;
 
@@ -43,6 +44,7 @@ export async function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<v
   return withEngine(
     async (engine) => {
       await connect(engine);
+      await engine.backup.setAlbums([WHOLE_ROLL]);
       await engine.backup.scan();
       const { assets, unreadable } = roll.census();
       for (const { message } of unreadable) fail(message);

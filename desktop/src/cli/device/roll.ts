@@ -4,22 +4,18 @@ import { HomewardError, INTERNAL_PREFIX, type NamedPart, parentPath } from "@hom
 import { readError } from "../../device/file-errors";
 import { type FolderRoll, folderRoll, WHOLE_ROLL } from "../../device/roll";
 import { walkFolders } from "../../device/walk";
-import { readMarker } from "../../library/marker";
-import { nodeDisk } from "../../library/ports/node-disk";
+import { isLibraryRoot } from "../../library/marker";
 import { describeError, fail } from "../output";
 
-/** A marker that cannot be read is a marker all the same. */
-const isLibraryRoot = (folder: string) => readMarker(nodeDisk, folder).then(Boolean, () => true);
-
-async function libraryAround(folder: string): Promise<string | undefined> {
-  if (await isLibraryRoot(folder)) return folder;
+function libraryAround(folder: string): string | undefined {
+  if (isLibraryRoot(folder)) return folder;
   return dirname(folder) === folder ? undefined : libraryAround(dirname(folder));
 }
 
-async function libraryInside(root: string): Promise<string | undefined> {
+function libraryInside(root: string): string | undefined {
   for (const { folder, entries } of walkFolders(root, "", () => {})) {
     const path = join(root, folder);
-    if (entries.some(({ name }) => name === INTERNAL_PREFIX) && (await isLibraryRoot(path))) return path;
+    if (entries.some(({ name }) => name === INTERNAL_PREFIX) && isLibraryRoot(path)) return path;
   }
 }
 
@@ -33,10 +29,10 @@ function realFolder(typed: string): string {
 }
 
 /** The whole of a folder, with all its subfolders, as the one album to back up. */
-export async function openRoll(typed: string): Promise<{ root: string; roll: FolderRoll }> {
+export function openRoll(typed: string): { root: string; roll: FolderRoll } {
   const root = realFolder(typed);
-  const around = await libraryAround(root);
-  const library = around ?? (await libraryInside(root));
+  const around = libraryAround(root);
+  const library = around ?? libraryInside(root);
   if (library) {
     const relation = library === root ? "is" : around ? "lies inside" : "holds";
     throw new HomewardError(

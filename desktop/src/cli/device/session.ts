@@ -13,6 +13,7 @@ const OBSTACLES: Partial<Record<ErrorCode, (computer: string) => string>> = {
   unreachable: (computer) =>
     `Cannot reach ${computer}. Check that it is awake, on this network and running Homeward.`,
   drive_missing: (computer) => `The library's drive is missing on ${computer}. Plug it in again.`,
+  busy: (computer) => `${computer} is still reading its library. Try again in a while.`,
   disk_full: (computer) => `The disk of ${computer} is too full. Make room there.`,
   unsupported_protocol: (computer) =>
     `${computer} speaks another protocol version. Update the older Homeward.`,
