@@ -2,6 +2,9 @@ import type { Core } from "../core";
 import { onAbort } from "../lib/abort";
 import { Alarm } from "../lib/async";
 
+/** A failed request makes the link ask for a status, which asks for the errand again. */
+const REST_AFTER_FAILURE_MS = 3000;
+
 /**
  * Background work that asks the computer one question after another. It runs at once after a quiet spell, then
  * rests for as many milliseconds as `work` gives, so that a backup's stream of changes cannot keep it busy.
@@ -10,18 +13,21 @@ import { Alarm } from "../lib/async";
 export function createErrand({ ports, spawn, closing }: Core, work: () => Promise<number>): () => void {
   let busy = false;
   let wanted = false;
-  const alarm = new Alarm(ports.clock, () => {
-    busy = false;
-    if (wanted) ask();
-  });
+  const alarm = new Alarm(ports.clock, wake);
   onAbort(closing, () => alarm.clear());
 
+  function wake() {
+    busy = false;
+    if (wanted) ask();
+  }
+
   async function run() {
-    let restMs = 0;
+    let restMs = REST_AFTER_FAILURE_MS;
     try {
       restMs = await work();
     } finally {
-      if (!closing.aborted) alarm.set(restMs);
+      if (restMs === 0) wake();
+      else if (!closing.aborted) alarm.set(restMs);
     }
   }
 

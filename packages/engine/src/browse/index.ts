@@ -75,7 +75,7 @@ export async function createBrowse(core: Core): Promise<BrowseApi> {
   return {
     media: createMedia(core, mirror, createExporter(core)),
     files: createFiles(core, { gates, listings, secrecy, kept }),
-    downloads: createDownloads(core, { cache, kept, gates }),
+    downloads: createDownloads(core, { cache, kept, gates, mirror }),
     cache: { state: cache.state, reconcile: cache.reconcile, clear: () => cache.clear() },
     pictures: {
       load: (sha256, size, signal) => loaders[size].load(sha256, signal),

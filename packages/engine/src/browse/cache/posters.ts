@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { PicturesApi, TransferJob } from "../../api";
 import type { Core } from "../../core";
 import { throwIfAborted } from "../../lib/abort";
-import { coalesce } from "../../lib/async";
+import { createErrand } from "../errand";
 import { idOf } from "../keys";
 import { takeTurns } from "../turns";
 import type { Cache } from "./cache";
@@ -33,7 +33,8 @@ export function localPosters({ db, ports }: Core, cache: Cache): PicturesApi["lo
 }
 
 /** Gives the computer a poster for each video that this device backs up, whenever no transfer is running. */
-export function sendPosters({ db, ports, link, queue, spawn, closing }: Core, onSent: () => void): void {
+export function sendPosters(core: Core, onSent: () => void): void {
+  const { db, ports, link, queue, spawn, closing } = core;
   let owed = true;
   const isQuiet = () =>
     Object.keys(queue.state.getState().running).length === 0 &&
@@ -54,17 +55,18 @@ export function sendPosters({ db, ports, link, queue, spawn, closing }: Core, on
     }
   }
 
-  const sendAll = coalesce(async () => {
+  const sendAll = createErrand(core, async () => {
     while (isQuiet()) {
       const next = await db.selectFrom("owedPosters").select("assetId").executeTakeFirst();
       owed = next !== undefined;
-      if (!next) return;
+      if (!next) break;
       await send(next.assetId);
       await db.deleteFrom("owedPosters").where("assetId", "=", next.assetId).execute();
     }
+    return 0;
   });
   const resume = () => {
-    if (owed && isQuiet()) spawn(sendAll());
+    if (owed && isQuiet()) sendAll();
   };
 
   async function owe(assetId: string) {

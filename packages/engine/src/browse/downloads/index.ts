@@ -5,6 +5,7 @@ import { throwIfAborted } from "../../lib/abort";
 import type { Cache, Held } from "../cache/cache";
 import { fileSlot, shareSlot } from "../cache/layout";
 import type { Gates } from "../gates";
+import type { Mirror } from "../media/mirror";
 import { takeTurns } from "../turns";
 import { Fetcher, steady } from "./fetcher";
 import { incomingFolder } from "./incoming";
@@ -17,14 +18,14 @@ const extensionOf = (name: string) => splitName(name).extension.toLowerCase();
 
 export function createDownloads(
   core: Core,
-  parts: { cache: Cache; kept: KeptFiles; gates: Gates },
+  parts: { cache: Cache; kept: KeptFiles; gates: Gates; mirror: Mirror },
 ): DownloadsApi {
   const { ports, settings } = core;
   const { cache, kept, gates } = parts;
   const fetcher = new Fetcher(core, parts);
   const inTurn = takeTurns();
   const keepsDownloads = () => settings.state.getState().storageMode === "both";
-  refreshKept(core, kept, async (files) => void (await fetcher.enqueue(files, true)));
+  refreshKept(core, parts, async (files) => void (await fetcher.enqueue(files, true)));
 
   async function findKept({ path, sha256 }: RemoteFile) {
     const rows = await kept.withContent(sha256);

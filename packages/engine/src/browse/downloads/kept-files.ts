@@ -1,4 +1,12 @@
-import { baseName, isWithin, type RemoteEntry, safeName } from "@homeward/protocol";
+import {
+  baseName,
+  isWithin,
+  joinPath,
+  numberedName,
+  parentPath,
+  type RemoteEntry,
+  safeName,
+} from "@homeward/protocol";
 import type { Updateable } from "kysely";
 import type { KeptFile } from "../../api";
 import type { Core } from "../../core";
@@ -57,6 +65,7 @@ export class KeptFiles {
       await files.place(uri, this.uriOf(row), modifiedAt);
       await this.core.db.replaceInto("keptFiles").values(row).execute();
       await this.drop(older);
+      await this.renumberNamesakes(row);
       return row;
     });
   }
@@ -72,7 +81,9 @@ export class KeptFiles {
   async confirm(row: KeptRow, path: string): Promise<void> {
     const seen = { path, ...this.seenAt(path) };
     const isNews = path !== row.path || seen.epoch !== row.epoch || seen.gate !== row.gate || row.astray;
-    if (isNews) await this.update(row, seen);
+    if (!isNews) return;
+    await this.update(row, seen);
+    await this.renumberNamesakes({ ...row, path });
   }
 
   async update({ id }: KeptRow, change: Updateable<KeptRow>): Promise<void> {
@@ -110,6 +121,19 @@ export class KeptFiles {
 
   async forget(): Promise<void> {
     await this.core.db.updateTable("keptFiles").set({ epoch: null, gate: null, astray: 0 }).execute();
+  }
+
+  /** Kept files are told apart by path, so one that the computer no longer has there gives way. */
+  private async renumberNamesakes({ id, path }: KeptRow): Promise<void> {
+    const atPath = (candidate: string) =>
+      this.rows().where("path", "=", candidate).where("id", "!=", id).execute();
+    let copy = 1;
+    for (const namesake of await atPath(path)) {
+      let free: string;
+      do free = joinPath(parentPath(path), numberedName(baseName(path), ++copy));
+      while ((await atPath(free)).length > 0);
+      await this.update(namesake, { path: free, epoch: null });
+    }
   }
 
   private get epoch(): string | null {

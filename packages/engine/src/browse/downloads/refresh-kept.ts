@@ -10,7 +10,7 @@ import type { RemoteFile } from "../../api";
 import type { ServerClient } from "../../client/server-client";
 import type { Core } from "../../core";
 import { createErrand } from "../errand";
-import { stampOf } from "../media/mirror";
+import { type Mirror, stampOf } from "../media/mirror";
 import type { KeptRow } from "../tables";
 import type { KeptFiles } from "./kept-files";
 
@@ -20,7 +20,7 @@ const REST_PER_FILE_MS = 200;
 /** Follows each kept file on the computer: a newer version is fetched, and a rename or a lock is noted. */
 export function refreshKept(
   core: Core,
-  kept: KeptFiles,
+  { kept, mirror }: { kept: KeptFiles; mirror: Mirror },
   fetch: (files: RemoteFile[]) => Promise<void>,
 ): void {
   const { db, link, locks, closing: signal } = core;
@@ -28,6 +28,7 @@ export function refreshKept(
 
   /** Paths that may hold that content now: by the media listing, by its name, and in its old folder. */
   async function findMoved(client: ServerClient, { path, sha256 }: KeptRow): Promise<string | undefined> {
+    await mirror.catchUp();
     const listed = await db
       .selectFrom("remoteParts")
       .innerJoin("remoteMedia", "id", "mediaId")
@@ -71,10 +72,12 @@ export function refreshKept(
       const { path, sha256, sizeBytes, modifiedAt } = entry;
       return fetch([{ path, sha256, sizeBytes, modifiedAt: Date.parse(modifiedAt) }]);
     }
-    const isHeld = (await client.headBlob(row.sha256, { signal })) === "held";
-    const path = isHeld ? await findMoved(client, row) : undefined;
+    // This may be the only copy now, so no later file under its name may replace it.
+    if ((await client.headBlob(row.sha256, { signal })) !== "held")
+      return kept.update(row, { epoch: null, astray: 0 });
+    const path = await findMoved(client, row);
     if (path !== undefined) await kept.confirm(row, path);
-    else if (isHeld !== Boolean(row.astray)) await kept.update(row, { astray: isHeld ? 1 : 0 });
+    else if (!row.astray) await kept.update(row, { astray: 1 });
   }
 
   const checkAll = createErrand(core, async () => {

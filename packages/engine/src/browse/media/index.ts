@@ -4,7 +4,7 @@ import type { Core } from "../../core";
 import { forEachLimited } from "../../lib/async";
 import { describeTiles, findTiles, readRemote, tileId, uploadingAssets } from "./items";
 import type { Mirror } from "./mirror";
-import { readDays, readTiles, settleTiles } from "./tiles";
+import { readDays, readTiles } from "./tiles";
 
 const CALLS_AT_ONCE = 4;
 
@@ -22,12 +22,8 @@ export function createMedia(
     uploading = now;
   });
 
-  async function settle() {
-    if (await settleTiles(db)) mirror.catchUpSoon();
-  }
-
   async function tilesOf(ids: string[]) {
-    await settle();
+    await mirror.settle();
     return findTiles(db, ids);
   }
 
@@ -43,11 +39,11 @@ export function createMedia(
   return {
     refresh,
     async days() {
-      await settle();
+      await mirror.settle();
       return readDays(db);
     },
     async page(range) {
-      await settle();
+      await mirror.settle();
       const tiles = await readTiles(db, range);
       return describeTiles(
         core,
@@ -55,7 +51,7 @@ export function createMedia(
       );
     },
     async ids(day) {
-      await settle();
+      await mirror.settle();
       return (await readTiles(db, { day })).map(tileId);
     },
     get: async (ids) => describeTiles(core, await tilesOf(ids)),

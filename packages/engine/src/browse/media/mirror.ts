@@ -9,11 +9,12 @@ import { sql } from "kysely";
 import type { Core, Database } from "../../core";
 import { among, insertRows } from "../../database/bulk";
 import { coalesce } from "../../lib/async";
+import { createErrand } from "../errand";
 import type { Gates } from "../gates";
 import { folderKeyOf, inFolder } from "../keys";
 import type { Secrecy } from "../secrecy";
 import type { RemoteMediaRow } from "../tables";
-import { askAboutHeld, hideUnlisted } from "./tiles";
+import { askAboutHeld, hideUnlisted, settleTiles } from "./tiles";
 
 const POSITION = "media.position";
 /** Small enough for a phone to parse between two frames, or nearly. */
@@ -41,13 +42,18 @@ export class Mirror {
 
   async open(): Promise<void> {
     this.position = (await this.core.facts.get<Position>(POSITION)) ?? START;
+    const catchUpSoon = createErrand(this.core, () => this.catchUp().then(() => 0));
     this.core.link.status.subscribe(({ current }) => {
-      if (current && stampOf(current) !== this.seen) this.catchUpSoon();
+      if (!current || this.core.options.mirrorsMedia === false) return;
+      if (stampOf(current) === this.seen) this.core.spawn(this.settle());
+      else catchUpSoon();
     });
   }
 
-  catchUpSoon(): void {
-    if (this.core.link.state.getState().status === "online") this.core.spawn(this.catchUp());
+  /** Brings this device's own tiles up to date, which may call for a listing. It does not wait for that. */
+  async settle(): Promise<void> {
+    const { db, link, spawn } = this.core;
+    if ((await settleTiles(db)) && link.state.getState().status === "online") spawn(this.catchUp());
   }
 
   readonly catchUp = coalesce(async () => {
