@@ -121,7 +121,7 @@ export class MemoryDisk {
   /** Flips a bit and keeps the size and date. No watcher hears of it. */
   rot(path: string): void {
     const file = fileAt(this.drive, join(this.root, path));
-    file.bytes = Uint8Array.from(file.bytes, (byte, index) => (index === 0 ? byte ^ 1 : byte));
+    file.bytes = new Uint8Array(file.bytes).fill((file.bytes[0] ?? 0) ^ 1, 0, 1);
     file.flush();
   }
 
