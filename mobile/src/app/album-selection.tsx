@@ -25,7 +25,8 @@ export default function AlbumSelection() {
   return (
     <Screen
       testID="album-selection"
-      className="px-7 pt-12"
+      roomy
+      className="pt-12"
       footer={
         <>
           <Button

@@ -23,7 +23,7 @@ export default function Discovery() {
   );
 
   return (
-    <Screen testID="discovery" className="px-7 pt-12 pb-3">
+    <Screen testID="discovery" roomy className="pt-12 pb-3">
       <Headline title={t("discovery.title")} body={t("discovery.body")} className="mb-3" />
       {phase === "found" && <ServerList servers={servers} />}
       {phase === "scanning" && (

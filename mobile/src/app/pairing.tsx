@@ -22,7 +22,7 @@ export default function PairingScreen() {
   });
 
   return (
-    <Screen testID="pairing" className="px-7" header={<PageHeader title={t("pairing.header")} />}>
+    <Screen testID="pairing" className="pt-4" header={<PageHeader title={t("pairing.header")} />}>
       {pairing ? (
         <CodeEntry pairing={pairing} />
       ) : error ? (

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Icon, Text, ThemeScope } from "@/components/ui";
+import { useTheme } from "@/hooks/use-theme";
 import { attempt, toast, useToast } from "@/stores/toast";
 
 /** Clears the tab bar and a screen's bottom bar. */
@@ -12,6 +13,7 @@ const LIFT = 88;
 export function ToastHost() {
   const { current } = useToast();
   const insets = useSafeAreaInsets();
+  const inverse = useTheme().scheme === "dark" ? "light" : "dark";
 
   useEffect(() => {
     if (!current) return;
@@ -28,7 +30,7 @@ export function ToastHost() {
       className="absolute inset-x-0 items-center px-5"
       style={{ bottom: insets.bottom + LIFT }}
     >
-      <ThemeScope scheme="dark" className="w-full max-w-md">
+      <ThemeScope scheme={inverse} className="w-full max-w-md">
         <View
           role="alert"
           testID="toast"

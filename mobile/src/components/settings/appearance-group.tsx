@@ -17,8 +17,8 @@ const THEMES = [
   { name: "system", icon: SunMoon },
 ] as const;
 
-/** From this window width, eight targets of 44 fit in one row. */
-const ONE_ROW_WIDTH = 406;
+/** From this window width, the eight swatches fit in one row. */
+const ONE_ROW_WIDTH = 390;
 
 export function AppearanceGroup() {
   const { t } = useTranslation("settings");
@@ -66,7 +66,7 @@ export function AppearanceGroup() {
         <View
           role="radiogroup"
           aria-label={t("appearance.accent")}
-          className={cn("flex-row", oneRow ? "px-1.5" : "flex-wrap")}
+          className={cn("flex-row", !oneRow && "flex-wrap")}
         >
           {ACCENT_NAMES.map((name) => (
             <Pressable
@@ -82,7 +82,7 @@ export function AppearanceGroup() {
               )}
             >
               <View
-                className="h-[30px] w-[30px] items-center justify-center rounded-full"
+                className="h-7 w-7 items-center justify-center rounded-full"
                 style={{ backgroundColor: ACCENTS[name][scheme].fill }}
               >
                 {name === accent && <Icon as={Check} size={16} strokeWidth={3} tone="onAccent" />}

@@ -2,7 +2,7 @@ import type { Pairing } from "@homeward/engine";
 import { fingerprintGroups, PAIRING_ATTEMPTS } from "@homeward/protocol";
 import Fingerprint from "lucide-react-native/icons/fingerprint-pattern";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import { useEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -27,7 +27,7 @@ export function CodeEntry({ pairing }: { pairing: Pairing }) {
   const cells = useRef<CodeCellsHandle>(null);
   const refusal = state.step === "awaiting_code" && state.error ? { ...state, error: state.error } : null;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (state.step === "awaiting_code" && state.error) cells.current?.clear();
   }, [state]);
 

@@ -38,7 +38,8 @@ export function Permissions({ onContinue }: { onContinue(): void }) {
   return (
     <Screen
       testID="permissions"
-      className="px-7 pt-12"
+      roomy
+      className="pt-12"
       footer={
         <>
           <Button

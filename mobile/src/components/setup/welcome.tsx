@@ -18,7 +18,8 @@ export function Welcome({ onContinue }: { onContinue(): void }) {
   return (
     <Screen
       testID="onboarding"
-      className="justify-center gap-7 px-7 pt-6"
+      roomy
+      className="justify-center gap-7 pt-6"
       footer={
         <>
           <Button testID="onboarding-start" size="large" label={t("welcome.start")} onPress={onContinue} />

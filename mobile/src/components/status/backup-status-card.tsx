@@ -53,7 +53,7 @@ export function BackupStatusCard({ className }: { className?: string }) {
           </Text>
           <Text variant="secondary">
             {lastFinishedAt === null
-              ? t("neverFinished")
+              ? t(kind === "working" ? "firstBackup" : "neverFinished")
               : t("lastFinished", { when: formatAgo(lastFinishedAt, now) })}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import { type Ref, useImperativeHandle, useRef } from "react";
+import { type Ref, useImperativeHandle, useRef, useState } from "react";
 import type { TextStyle } from "react-native";
 import OtpInput from "react-native-otp-textinput";
 import { useTheme } from "@/hooks/use-theme";
@@ -32,6 +32,7 @@ export function CodeCells({
 }: CodeCellsProps) {
   const { colors } = useTheme();
   const input = useRef<OtpInput>(null);
+  const [empty, setEmpty] = useState(true);
   useImperativeHandle(ref, () => ({ clear: () => input.current?.clear() }), []);
 
   const cell = {
@@ -65,10 +66,11 @@ export function CodeCells({
       secureTextEntry={secret}
       disabled={disabled}
       tintColor={colors.accent}
-      offTintColor={invalid ? colors.dangerText : colors.outline}
+      offTintColor={invalid && empty ? colors.dangerText : colors.outline}
       containerStyle={{ justifyContent: "center", gap: 8, opacity: disabled ? 0.5 : 1 }}
       textInputStyle={cell}
       handleTextChange={(code) => {
+        setEmpty(code === "");
         if (code.length === length) onComplete(code);
       }}
     />

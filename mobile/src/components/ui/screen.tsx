@@ -12,15 +12,27 @@ interface ScreenProps {
   scroll?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
+  /** The wider gutters of the setup screens. */
+  roomy?: boolean;
   /** For the body. */
   className?: string;
   testID?: string;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, scroll = true, inTabs, className, testID, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  inTabs,
+  roomy,
+  className,
+  testID,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;
+  const gutters = roomy ? "px-7" : "px-5";
   return (
     <View
       testID={testID}
@@ -40,7 +52,7 @@ export function Screen({ header, footer, scroll = true, inTabs, className, testI
           style={{ flex: 1 }}
           contentContainerStyle={{ flexGrow: 1 }}
         >
-          <View className={cn("w-full max-w-2xl grow gap-4 self-center px-5 pt-2 pb-6", className)}>
+          <View className={cn("w-full max-w-2xl grow gap-4 self-center pt-2 pb-6", gutters, className)}>
             {children}
           </View>
         </KeyboardAwareScrollView>
@@ -49,7 +61,7 @@ export function Screen({ header, footer, scroll = true, inTabs, className, testI
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View className="gap-2 border-border border-t bg-page px-5 py-3">{footer}</View>
+          <View className={cn("gap-2 border-border border-t bg-page py-3", gutters)}>{footer}</View>
         </KeyboardStickyView>
       ) : null}
     </View>
