@@ -50,8 +50,8 @@ export interface FolderListing {
   exists: boolean;
   parent: string | null;
   folders: Place[];
-  /** The home folder and the drives. */
-  places: Place[];
+  home: string;
+  drives: Place[];
 }
 
 /** What choosing a folder as the library would do. */

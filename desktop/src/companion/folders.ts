@@ -1,5 +1,5 @@
 import { readdir, realpath, stat } from "node:fs/promises";
-import { homedir, userInfo } from "node:os";
+import { homedir } from "node:os";
 import { basename, dirname, isAbsolute, join, relative, resolve, sep } from "node:path";
 import { HomewardError, isInternalName } from "@homeward/protocol";
 import type { FolderListing, Place } from "../admin/api";
@@ -54,7 +54,7 @@ async function drives(): Promise<Place[]> {
     const present = await Promise.all(letters.map(({ path }) => isFolder(path)));
     return letters.filter((_, index) => present[index]);
   }
-  const { username } = userInfo();
+  const username = basename(homedir());
   const mounts = ["/Volumes", `/media/${username}`, `/run/media/${username}`, "/mnt"];
   return (await Promise.all(mounts.map(subfolders))).flat();
 }
@@ -65,12 +65,15 @@ export async function listFolders(path: string): Promise<FolderListing> {
     exists: await isFolder(path),
     parent: dirname(path) === path ? null : dirname(path),
     folders: await subfolders(path),
-    places: [{ name: basename(homedir()), path: homedir() }, ...(await drives())],
+    home: homedir(),
+    drives: await drives(),
   };
 }
 
 async function countMissing(from: string, to: string): Promise<number> {
-  const entries = (await readdir(from, { withFileTypes: true })).filter(({ name }) => !isInternalName(name));
+  const entries = (await readdir(from, { withFileTypes: true }).catch(() => [])).filter(
+    ({ name }) => !isInternalName(name),
+  );
   const sizeOf = (path: string) =>
     stat(path).then(
       ({ size }) => size,

@@ -35,6 +35,7 @@
   --normal-bg: rgb(var(--card));
   --normal-border: rgb(var(--border));
   --normal-text: rgb(var(--foreground));
+  --border-radius: 1rem;
   font-family: inherit;
   overflow-wrap: anywhere;
 }

@@ -36,7 +36,7 @@ export const strings = {
     driveMissing: {
       word: "Drive missing",
       title: "The library’s drive is missing",
-      hint: "Nothing is written or forgotten while it is away. Plug it in and backups resume by themselves.",
+      hint: "Nothing is written or forgotten while it is away. Plug it in, or point to its new place under Library.",
     },
     moving: {
       word: "Transferring",
@@ -90,7 +90,8 @@ export const strings = {
 
   transfers: {
     title: "Transfers",
-    none: "Nothing is being transferred.",
+    none: "Nothing is being transferred",
+    noneHint: "Large files show their progress here as they arrive or leave.",
     up: (device: string) => `From ${device}`,
     down: (device: string) => `To ${device}`,
     progress: (done: number, total: number) => `${formatBytes(done)} of ${formatBytes(total)}`,
@@ -99,7 +100,7 @@ export const strings = {
 
   pairing: {
     title: "Pair a device",
-    hint: (computer: string) => `Choose ${computer} on the phone, then enter this code.`,
+    hint: (computer: string) => `On the phone, choose ${computer} and enter:`,
     code: "Pairing code",
     expires: (left: string) => `Expires in ${left}`,
     idle: "Pairing is closed until you ask for a code.",
@@ -134,6 +135,7 @@ export const strings = {
     hint: "Homeward moves no files. To move the library, move its folder first and then choose it here.",
     path: "Folder",
     up: "Parent folder",
+    home: "Home",
     empty: "No folders inside.",
     absent: "This folder will be created.",
     next: "Continue",

@@ -1,7 +1,7 @@
-import { ArrowDownToLine, ArrowUpFromLine } from "lucide-react";
+import { ArrowDownToLine, ArrowDownUp, ArrowUpFromLine } from "lucide-react";
 import type { Overview } from "../../../admin/api";
 import { strings } from "../../strings";
-import { Panel, Row } from "../ui/panel";
+import { EmptyState, Panel, Row } from "../ui/panel";
 import { Progress } from "../ui/progress";
 import { IconTile } from "../ui/tone";
 
@@ -9,7 +9,13 @@ const words = strings.transfers;
 const SHOWN = 5;
 
 export function Transfers({ transfers, devices }: Pick<Overview, "transfers" | "devices">) {
-  if (transfers.length === 0) return <Panel title={words.title} hint={words.none} className="flex-1" />;
+  if (transfers.length === 0) {
+    return (
+      <Panel title={words.title} className="flex-1">
+        <EmptyState icon={ArrowDownUp} title={words.none} hint={words.noneHint} />
+      </Panel>
+    );
+  }
   return (
     <Panel title={words.title} className="flex-1">
       <ul className="grid gap-2">

@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { ArrowUp, Folder, HardDrive } from "lucide-react";
+import { ArrowUp, Folder, HardDrive, House } from "lucide-react";
 import { useAdmin } from "../../lib/admin";
 import { strings } from "../../strings";
 import { Button } from "../ui/button";
@@ -35,17 +35,17 @@ export function FolderBrowser({ path, onChange }: { path: string; onChange(path:
       </div>
       <div className="flex h-64 flex-col gap-2">
         <Loaded query={listing}>
-          {({ places, folders, exists }) => (
+          {({ home, drives, folders, exists }) => (
             <>
               <div className="flex shrink-0 gap-1 overflow-x-auto p-1">
-                {places.map((place) => (
+                {[{ name: words.home, path: home }, ...drives].map((place) => (
                   <Button
                     key={place.path}
                     variant="ghost"
                     className="h-7 rounded-full bg-quiet px-2.5"
                     onClick={() => onChange(place.path)}
                   >
-                    <HardDrive aria-hidden />
+                    {place.path === home ? <House aria-hidden /> : <HardDrive aria-hidden />}
                     {place.name}
                   </Button>
                 ))}

@@ -44,7 +44,7 @@ export function Row({ as: Tag = "li", tile, title, detail, children }: RowProps)
   return (
     <Tag className="flex flex-wrap items-center gap-3 rounded-2xl border bg-page p-3.5">
       {tile}
-      <div className="min-w-0 flex-1 basis-28">
+      <div className="min-w-0 flex-1 basis-36">
         <p className="wrap-anywhere line-clamp-2 font-semibold" title={title}>
           <bdi>{title}</bdi>
         </p>
