@@ -20,7 +20,9 @@ export function accessTo(drive: Drive) {
     (mayLag: (session: Session) => boolean) =>
     <T>(work: Work<T>): Promise<T> =>
       drive.use(async (session) => {
-        if (!(await session.scanner.catchUp()) && !mayLag(session)) throw stillReading();
+        const caughtUp = session.scanner.catchUp();
+        if (mayLag(session)) await caughtUp.catch(() => {});
+        else if (!(await caughtUp)) throw stillReading();
         return work(session);
       });
   /** For what says that content is absent, stores it, or must know every lock. */
@@ -32,7 +34,14 @@ export function accessTo(drive: Drive) {
     browsing: after(({ catalog }) => catalog.state().complete === 1),
     exact,
     changing: <T>(work: (session: Session) => Promise<T>) =>
-      exact((session) => session.scanner.retryIfStale(() => work(session))),
+      exact((session) =>
+        session.scanner
+          .retryIfStale(() => work(session))
+          .catch((error) => {
+            session.scanner.scanAfter(error);
+            throw error;
+          }),
+      ),
   };
 }
 

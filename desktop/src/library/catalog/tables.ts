@@ -76,3 +76,9 @@ export function pathOf(entry: { folder: string; name: string }): string {
 export function looksSame(entry: FileEntry, stat: { size: number; mtimeMs: number }): boolean {
   return entry.size === stat.size && entry.mtimeMs === stat.mtimeMs;
 }
+
+/** The `intendedSha256` of a file that nobody edited, and that is now found to hold `sha256`. */
+export function intendedAfter(entry: FileEntry, sha256: string): string | null {
+  const intended = entry.intendedSha256 ?? entry.sha256;
+  return intended === sha256 ? null : intended;
+}

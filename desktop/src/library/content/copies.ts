@@ -1,10 +1,10 @@
 import type { BlobState } from "@homeward/protocol";
 import pLimit from "p-limit";
-import { type FileEntry, looksSame, pathOf } from "../catalog/tables";
+import { type FileEntry, intendedAfter, looksSame, pathOf } from "../catalog/tables";
 import type { Core } from "../core";
 import { StaleIndex } from "../drive/failures";
 import { isUnchanged } from "../follow/settling";
-import { systemCode } from "../lib/system-errors";
+import { unlessUnreadable } from "../lib/system-errors";
 import type { FileStat } from "../ports";
 import type { CheckProgress, CheckResult } from "../types";
 
@@ -14,45 +14,38 @@ export type Scrutiny = "glance" | "reread";
 /** `moved`: the index has changed meanwhile, so ask it again. */
 type Finding = "intact" | "spoilt" | "moved";
 
-/** Null for a file that the disk refuses to read. */
-async function hashIfReadable({ hashing }: Core, path: string): Promise<string | null> {
-  return hashing.ofFile(path).catch((error) => {
-    if (systemCode(error) === "" || ["EMFILE", "ENFILE", "ENOMEM"].includes(systemCode(error))) throw error;
-    return null;
-  });
-}
-
 /** Corrects the index after a file was read again. A date that stayed while the bytes changed means damage. */
-function record(core: Core, file: FileEntry, stat: FileStat, sha256: string | null): void {
+function record(core: Core, file: FileEntry, stat: FileStat | null, sha256: string | null): void {
+  const { catalog, scanner } = core;
   const path = pathOf(file);
-  const { facts, intendedSha256 } = file;
-  const sameContent = sha256 === file.sha256;
-  const keep = sha256 !== null && (sameContent || stat.mtimeMs === file.mtimeMs);
-  core.catalog.change((change) => {
-    if (!keep) return change.remove(file);
-    const intended = sameContent ? intendedSha256 : (intendedSha256 ?? file.sha256);
-    change.putFile(path, { stat, sha256, facts, intendedSha256: intended === sha256 ? null : intended });
-  });
-  if (!keep) core.scanner.notice([path]);
+  if (stat && sha256 && (sha256 === file.sha256 || stat.mtimeMs === file.mtimeMs)) {
+    const content = { stat, sha256, facts: file.facts, intendedSha256: intendedAfter(file, sha256) };
+    catalog.change((change) => change.putFile(path, content));
+  } else {
+    catalog.change((change) => change.remove(file));
+    scanner.notice([path]);
+  }
 }
 
 /** Compares one file with its entry, and corrects the entry. Throws `StaleIndex` when the file has vanished. */
 export async function examine(core: Core, file: FileEntry, scrutiny: Scrutiny): Promise<Finding> {
   const { volume, catalog } = core;
   const path = volume.absolute(pathOf(file));
-  const before = await volume.disk.stat(path);
+  const stat = () => volume.disk.stat(path);
+  // Undefined where the system will not even say whether the file is there.
+  const before = (await unlessUnreadable(stat().then((found) => ({ found }))))?.found;
   if (before?.kind === "file" && scrutiny === "glance" && looksSame(file, before)) return "intact";
 
   const there = before?.kind === "file" && (await volume.isReal(file.folder));
-  const sha256 = there ? await hashIfReadable(core, path) : null;
-  const after = there ? await volume.disk.stat(path) : null;
+  const sha256 = there ? await unlessUnreadable(core.hashing.ofFile(path)) : null;
+  const after = there ? await stat() : null;
   const steadyHash = before && after && isUnchanged(before, after) ? sha256 : null;
   if (after && steadyHash === file.sha256 && looksSame(file, after)) {
     return catalog.isCurrent(file) ? "intact" : "moved";
   }
   return volume.inTurn(async () => {
     if (!catalog.isCurrent(file)) return "moved";
-    if (!after) throw new StaleIndex();
+    if (!after && before !== undefined) throw new StaleIndex();
     record(core, file, after, steadyHash);
     return steadyHash === file.sha256 ? "intact" : "spoilt";
   });

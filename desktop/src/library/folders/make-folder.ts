@@ -31,16 +31,17 @@ export function plannedFolder({ catalog, guard }: Core, caller: Caller, names: s
 export async function makeFolder({ volume, catalog }: Core, parent: string, path: string): Promise<void> {
   const { disk } = volume;
   pathNames(path);
-  await volume.assertReal(parent);
+  await Promise.all([volume.assertPresent(), volume.assertReal(parent)]);
   await disk.makeFolder(volume.absolute(path)).catch((error) => {
     if (systemCode(error) !== "EEXIST") throw error;
   });
+  const note = await readNote(volume, path);
   const stat = await disk.stat(volume.absolute(path));
   if (stat?.kind !== "folder") {
     throw new HomewardError("invalid_path", `On the computer, ${JSON.stringify(path)} is a link or a file.`);
   }
   await disk.flushFolder(volume.absolute(parent));
-  const note = await readNote(volume, path);
+
   catalog.change((change) => change.putFolder(path, stat, note));
 }
 

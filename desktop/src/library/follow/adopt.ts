@@ -1,7 +1,7 @@
 import { baseName, nameKey, parentPath } from "@homeward/protocol";
 import pLimit from "p-limit";
 import type { FileContent } from "../catalog/change";
-import { type FileEntry, looksSame } from "../catalog/tables";
+import { type FileEntry, intendedAfter, looksSame } from "../catalog/tables";
 import type { Core } from "../core";
 import { driveMissing } from "../drive/failures";
 import { isAbsence, systemCode } from "../lib/system-errors";
@@ -46,9 +46,9 @@ async function read(core: Core, found: Found): Promise<FileContent | null> {
   });
   const old = catalog.at(found.path);
   const before = old?.isFile && (old.mtimeMs === stat.mtimeMs || old.sha256 === sha256) ? old : undefined;
-  const intended = before?.intendedSha256 ?? before?.sha256 ?? sha256;
+
   const facts = before?.facts ?? (await core.readFacts(absolute));
-  return { stat, sha256, facts, intendedSha256: intended === sha256 ? null : intended };
+  return { stat, sha256, facts, intendedSha256: before && intendedAfter(before, sha256) };
 }
 
 /** Hashes files of the owner's own making and indexes those that stayed as they were. */

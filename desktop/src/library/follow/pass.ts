@@ -10,7 +10,7 @@ import { type Entry, looksSame, pathOf } from "../catalog/tables";
 import type { Core } from "../core";
 import { driveMissing, isStale } from "../drive/failures";
 import { matchesNote, NOTE_NAME, readNote, refreshNote } from "../folders/folder-note";
-import { systemCode, unlessAbsent } from "../lib/system-errors";
+import { unlessUnreadable } from "../lib/system-errors";
 import type { FileStat } from "../ports";
 import { adoptFiles, type Found, knownContent } from "./adopt";
 import { SETTLE_MS } from "./settling";
@@ -95,23 +95,18 @@ export class Pass {
   /** Null for a folder that is gone, or that the system does not let Homeward read. */
   private async list(folder: string): Promise<Set<string> | null> {
     const { volume } = this.core;
-    const names = (await volume.isReal(folder).catch(this.skipForbidden))
-      ? await unlessAbsent(volume.disk.list(volume.absolute(folder))).catch(this.skipForbidden)
-      : null;
-    if (!names && folder !== "") this.doubt(folder);
+    const list = () => volume.disk.list(volume.absolute(folder));
+    if (folder === "") return new Set(await list());
+    const names = await unlessUnreadable(volume.isReal(folder).then((isReal) => (isReal ? list() : null)));
+    if (!names) this.doubt(folder);
     return names && new Set(names);
   }
 
   private async stat(path: string): Promise<FileStat | null> {
     const { volume } = this.core;
     if (path.length > MAX_PATH_LENGTH || path.split("/").length > MAX_PATH_DEPTH) return null;
-    return volume.disk.stat(volume.absolute(path)).catch(this.skipForbidden);
+    return unlessUnreadable(volume.disk.stat(volume.absolute(path)));
   }
-
-  private readonly skipForbidden = (error: unknown): null => {
-    if (!["EACCES", "EPERM", "EBUSY", "ENAMETOOLONG", "ELOOP"].includes(systemCode(error))) throw error;
-    return null;
-  };
 
   /** A folder enters the index with its lock, before anything that it holds. */
   private async takeFolder(path: string, stat: FileStat, entry: Entry | undefined): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { baseName, isInternalName, parentPath } from "@homeward/protocol";
+import { baseName, HomewardError, isInternalName, parentPath } from "@homeward/protocol";
 import pLimit from "p-limit";
 import { looksSame } from "../catalog/tables";
 import type { Core } from "../core";
@@ -56,6 +56,11 @@ export class Scanner {
         report(error);
       },
     );
+  }
+
+  /** A change that failed on the disk may be half done, and a retry must find what it left. */
+  scanAfter(failure: unknown): void {
+    if (!(failure instanceof HomewardError) && !isStale(failure)) this.scanSoon();
   }
 
   /** False when the scan that is owed takes long. */

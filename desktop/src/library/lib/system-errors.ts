@@ -17,3 +17,12 @@ export function unlessAbsent<T>(work: Promise<T>): Promise<T | null> {
     throw error;
   });
 }
+
+/** Null where the system will not, or cannot, read one file or folder, which must not stop work on the others. */
+export function unlessUnreadable<T>(work: Promise<T>): Promise<T | null> {
+  return unlessAbsent(work).catch((error) => {
+    if (["EACCES", "EPERM", "EBUSY", "EIO", "EISDIR", "ENAMETOOLONG", "ELOOP"].includes(systemCode(error)))
+      return null;
+    throw error;
+  });
+}

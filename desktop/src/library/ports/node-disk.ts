@@ -106,6 +106,8 @@ export const nodeDisk: Disk = {
   },
   makeFolder: (path) => mkdir(path),
   async move(from, to) {
+    // HFS+ would link a folder too.
+    if (process.platform === "darwin" && (await stat(from))?.kind !== "file") return renameIfFree(from, to);
     // A rename would replace what is there, while a link fails.
     try {
       await link(from, to);

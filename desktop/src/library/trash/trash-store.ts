@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { FolderLock } from "../catalog/catalog";
 import { rewriteOwnFile } from "../drive/place";
 import type { Volume } from "../drive/volume";
-import { Lock } from "../folders/folder-note";
+import { Lock, UNREADABLE_LOCK } from "../folders/folder-note";
 import { readStored } from "../lib/stored-json";
 import { unlessAbsent } from "../lib/system-errors";
 import { randomToken } from "../lib/tokens";
@@ -77,7 +77,9 @@ export class TrashStore {
   /** Follows the setting, changing or clearing of the PIN of the folder at `path`. */
   async relock(path: string, before: Lock | null, after: Lock | null): Promise<void> {
     for (const record of this.records.values()) {
-      const old = record.locks.find(({ lock }) => lock.id === before?.id);
+      const old = record.locks.find((held) =>
+        before?.id === UNREADABLE_LOCK.id ? held.path === path : held.lock.id === before?.id,
+      );
       if (!old && !(after && isWithin(parentPath(record.path), path))) continue;
       const locks: FolderLock[] = record.locks.filter((held) => held !== old);
       if (after) locks.push({ path: old?.path ?? path, lock: after });
@@ -86,10 +88,17 @@ export class TrashStore {
     }
   }
 
-  /** For an item whose files have left. Anything that remains is destroyed. */
-  async discard(id: string): Promise<void> {
-    this.records.delete(id);
-    await this.volume.disk.remove(this.pathIn(id));
+  /** Drops an item whose files have left. One whose record cannot be read is kept, unlisted, until it expires. */
+  async load(id: string): Promise<void> {
+    const { disk } = this.volume;
+    if ((await this.namesIn(id)).length === 0) {
+      await this.volume.assertPresent();
+      this.records.delete(id);
+      return disk.remove(this.pathIn(id));
+    }
+    const bytes = await unlessAbsent(disk.read(this.pathIn(id, RECORD_NAME)));
+    const record = bytes && readStored(TrashRecord, bytes);
+    if (record) this.records.set(id, { ...record, id });
   }
 
   /** Destroys everything, or only what has been kept for 30 days. Takes its own turns. */
@@ -118,16 +127,5 @@ export class TrashStore {
 
   private save(record: TrashRecord): Promise<void> {
     return rewriteOwnFile(this.volume, this.pathIn(record.id, RECORD_NAME), encodeJson(record));
-  }
-
-  /** An item whose record cannot be read is not listed, and is kept until it expires. */
-  private async load(id: string): Promise<void> {
-    if ((await this.namesIn(id)).length === 0) {
-      await this.volume.assertPresent();
-      return this.discard(id);
-    }
-    const bytes = await unlessAbsent(this.volume.disk.read(this.pathIn(id, RECORD_NAME)));
-    const record = bytes && readStored(TrashRecord, bytes);
-    if (record) this.records.set(id, { ...record, id });
   }
 }

@@ -50,16 +50,13 @@ export async function moveToTrash(core: Core, entries: [Entry, ...Entry[]]): Pro
 
   await volume.assertReal(first.folder);
   const record = await trash.add(item, async (id) => {
-    // Remembered first: after a crash in between, a deletion of what is still held is simply forgotten.
+    // Remembered first: if the move then fails, the next scan forgets the deletion of what is still held.
     await deletions.remember(lastCopies);
     const moves = entries.map((entry) => ({
       from: volume.absolute(pathOf(entry)),
       to: trash.pathIn(id, entry.name),
     }));
-    await placeTogether(volume, moves).catch(async (error) => {
-      await deletions.forget(lastCopies);
-      throw error;
-    });
+    await placeTogether(volume, moves);
   });
   catalog.change((change) => entries.forEach(change.remove, change));
   return describe(record);
@@ -140,11 +137,11 @@ export async function restore(core: Core, caller: Caller | null, id: string): Pr
     await volume.assertReal(folder);
     const names = freeNames(core.catalog, folder, kept);
     const paths = names.map((name) => joinPath(folder, name));
-    await placeTogether(
-      volume,
-      paths.map((path, index) => ({ from: trash.pathIn(id, kept[index]), to: volume.absolute(path) })),
-    );
-    await trash.discard(id);
+    const moves = paths.map((path, index) => ({
+      from: trash.pathIn(id, kept[index]),
+      to: volume.absolute(path),
+    }));
+    await placeTogether(volume, moves).finally(() => trash.load(id));
     if (record.isFolder) for (const path of paths) await makeFolder(core, folder, path);
     return { folder, names, isFolder: record.isFolder };
   });

@@ -17,6 +17,7 @@ import { visibleCopy } from "../content/downloads";
 import type { Core } from "../core";
 import { notFound } from "../drive/failures";
 import { refusalOfOne } from "../drive/refusal-of-one";
+import { unlessUnreadable } from "../lib/system-errors";
 import type { FileStat } from "../ports";
 import type { Caller } from "../types";
 import type { Placer } from "./placer";
@@ -100,7 +101,9 @@ export class Intake {
     if (!source) return null;
     const draft = volume.draft(waitingExtension(upload));
     try {
-      await this.space.admit(source.size, () => volume.disk.copy(volume.absolute(pathOf(source)), draft));
+      const copy = () => volume.disk.copy(volume.absolute(pathOf(source)), draft);
+      // A source that has just gone, or cannot be read, leaves the bytes to the device.
+      if ((await unlessUnreadable(this.space.admit(source.size, copy))) === null) return null;
       const [stat, sha256] = await Promise.all([
         volume.disk.flushFile(draft, modifiedTime(upload)),
         hashing.ofFile(draft),

@@ -44,8 +44,7 @@ export class Placer {
           while (jobs.length > 0) jobs = await this.placeWave(jobs);
         });
       } catch (error) {
-        // Files may have their names without being in the index, and a retry must find them.
-        if (round) this.core.scanner.scanSoon();
+        this.core.scanner.scanAfter(error);
         for (const job of round ?? this.waiting.splice(0)) job.reject(error);
       }
     }
@@ -66,6 +65,7 @@ export class Placer {
         else if ("outcome" in plan) job.resolve(plan);
         else moves.push({ job, spot: plan, from: job.from, to: volume.absolute(pathOf(plan)) });
       } catch (error) {
+        core.scanner.scanAfter(error);
         job.reject(error);
       }
     }
