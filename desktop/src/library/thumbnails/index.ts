@@ -75,7 +75,12 @@ export function openThumbnails(options: ThumbnailsOptions): Thumbnails {
     return copy && mediaTypeOf(copy.name)?.kind;
   }
 
-  async function look(store: PictureStore, caller: Caller, sha256: string, size: PictureSize) {
+  async function look(
+    store: PictureStore,
+    caller: Caller,
+    sha256: string,
+    size: PictureSize,
+  ): Promise<Uint8Array | "none" | "pending"> {
     if (!(await kindOf(caller, sha256))) return "none";
     const jpeg = await store.read(sha256, size);
     if (jpeg) return jpeg;
@@ -93,7 +98,7 @@ export function openThumbnails(options: ThumbnailsOptions): Thumbnails {
       if (unmade.length > 0) maker.wake();
 
       let room = CHUNK_BYTES;
-      return answers.map(({ sha256, found }) => {
+      return answers.map(({ sha256, found }): FrameItem<ThumbnailMeta> => {
         if (typeof found === "string") return { meta: { sha256, state: found }, bytes: NOTHING };
         if (found.length > room) return { meta: { sha256, state: "pending" }, bytes: NOTHING };
         room -= found.length;

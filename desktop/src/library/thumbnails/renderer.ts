@@ -61,7 +61,8 @@ export class Renderer {
     };
     child.on("exit", forget).on("error", forget);
     try {
-      if (child.pid !== undefined) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+      // Not the lowest, at which a busy computer would starve a picture that someone is waiting for.
+      if (child.pid !== undefined) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     } catch {
       // Some sandboxes refuse, and pictures are still wanted there.
     }
