@@ -89,7 +89,7 @@ export function FilesScreen() {
       setMoving(null);
     },
   });
-  useBackHandler(focused && (searching || folder !== "" || moving !== null), () => {
+  useBackHandler(focused && !page && (searching || folder !== "" || moving !== null), () => {
     if (searching) setSearch(null);
     else if (folder !== "") openFolder(parentPath(folder));
     else setMoving(null);

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { AppState } from "react-native";
+import { useStore } from "zustand";
 import { useEngine } from "@/hooks/use-engine";
 import { attempt } from "@/stores/toast";
 
@@ -23,10 +24,12 @@ export function useRelock({ folder, moving, onLeave }: RelockOptions) {
     onLeave();
     void attempt(() => locks.relock());
   });
+  // Also when the unlocks change, since a PIN may be accepted after its folder was left.
+  const { unlocked } = useStore(locks.state);
   useEffect(() => {
-    if (!focused) leave();
-    else if (!moving) void attempt(() => locks.relock(folder));
-  }, [locks, focused, moving, folder]);
+    if (!focused || (AppState.currentState === "background" && !excused.current)) leave();
+    else if (!moving && unlocked.length > 0) void attempt(() => locks.relock(folder));
+  }, [locks, focused, moving, folder, unlocked]);
 
   useEffect(() => {
     const appState = AppState.addEventListener("change", (state) => {

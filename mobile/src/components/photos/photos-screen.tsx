@@ -10,7 +10,7 @@ import { BackupStatusCard } from "@/components/status/backup-status-card";
 import { OfflineBanner } from "@/components/status/offline-banner";
 import { EmptyState, ErrorState, Screen } from "@/components/ui";
 import { useBackHandler } from "@/hooks/use-back-handler";
-import { useSettings } from "@/hooks/use-engine";
+import { useEngine, useSettings } from "@/hooks/use-engine";
 import { COLUMNS } from "./grid-rows";
 import { PhotoGrid } from "./photo-grid";
 import { PhotosHeader, SelectionHeader } from "./photos-header";
@@ -27,6 +27,10 @@ export function PhotosScreen() {
   const total = useStore(store, (state) => state.total);
   const error = useStore(store, (state) => state.error);
   const { gridDensity } = useSettings();
+  const away = useStore(
+    useEngine().trust.state,
+    ({ status }) => status === "offline" || status === "untrusted",
+  );
   const selecting = useSelection((ids) => ids.size > 0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const handoff = useHandoff();
@@ -36,8 +40,7 @@ export function PhotosScreen() {
 
   const status = (
     <View className="gap-2 px-5 pt-1">
-      <OfflineBanner />
-      <BackupStatusCard />
+      {away ? <OfflineBanner /> : <BackupStatusCard />}
       {error ? <ErrorState error={error} onRetry={refresh} /> : null}
     </View>
   );

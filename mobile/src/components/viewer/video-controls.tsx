@@ -15,10 +15,7 @@ const STEP_SECONDS = 5;
 export function VideoControls({ player }: { player: VideoPlayer }) {
   const { t } = useTranslation("viewer");
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: player.playing });
-  const [{ time, duration }, setClock] = useState({
-    time: player.currentTime,
-    duration: player.duration || 0,
-  });
+  const [{ time, duration }, setClock] = useState({ time: 0, duration: 0 });
   const [width, setWidth] = useState(1);
   useEventListener(player, "timeUpdate", ({ currentTime }) =>
     setClock({ time: currentTime, duration: player.duration || 0 }),

@@ -10,7 +10,6 @@ import { View } from "react-native";
 import { HandoffProgress } from "@/components/files/handoff-progress";
 import { mediaFile, remoteFileOfItem } from "@/components/files/outgoing-file";
 import { useHandoff } from "@/components/files/use-handoff";
-import { SyncBadge } from "@/components/photos/sync-badge";
 import { goBack, IconButton, Text } from "@/components/ui";
 import { useIsOnline } from "@/hooks/use-engine";
 import { formatDay, localDate } from "@/i18n/format";
@@ -29,17 +28,14 @@ export function TitleBar({ item }: { item?: MediaItem }) {
         onPress={goBack}
       />
       {item && (
-        <>
-          <View className="flex-1 pr-2">
-            <Text role="heading" variant="rowTitle" numberOfLines={1}>
-              {formatDay(clockTime(item.takenAt))}
-            </Text>
-            <Text testID="viewer-name" numberOfLines={1} className="text-white/80 text-xs">
-              {localDate(clockTime(item.takenAt)).format("LT")} · {item.filename}
-            </Text>
-          </View>
-          <SyncBadge item={item} />
-        </>
+        <View className="flex-1">
+          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+            {formatDay(clockTime(item.takenAt))}
+          </Text>
+          <Text testID="viewer-name" numberOfLines={1} className="text-white/80 text-xs">
+            {localDate(clockTime(item.takenAt)).format("LT")} · {item.filename}
+          </Text>
+        </View>
       )}
     </View>
   );
