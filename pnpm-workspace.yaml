@@ -9,3 +9,7 @@ ignoredBuiltDependencies:
   - esbuild
   - exifreader
   - sharp
+# Lets the root's scripts and tests import the packages. As dependencies of the root they would break npm,
+# which reads its package.json to install from git.
+publicHoistPattern:
+  - "@homeward/*"
