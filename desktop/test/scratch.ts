@@ -10,8 +10,9 @@ import {
   writeFileSync,
 } from "node:fs";
 import { tmpdir } from "node:os";
-import { dirname, join, relative } from "node:path";
+import { basename, dirname, join, relative } from "node:path";
 import { onTestFinished } from "vitest";
+import { NOTE_NAME } from "../src/library/folders/folder-note";
 
 export function writeTree(root, files) {
   for (const [path, content] of Object.entries(files)) {
@@ -33,7 +34,7 @@ export function filesIn(root) {
   return readdirSync(root, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => relative(root, join(entry.parentPath, entry.name)))
-    .filter((path) => !path.startsWith(".homeward/"))
+    .filter((path) => !path.startsWith(".homeward/") && basename(path) !== NOTE_NAME)
     .sort();
 }
 

@@ -3,7 +3,8 @@ import { type Engine, onAbort } from "@homeward/engine";
 import type { ErrorCode } from "@homeward/protocol";
 import { countOf, formatTime } from "../format";
 import { say, warn } from "../output";
-import { aboutFile, allPages } from "./jobs";
+import { aboutFile } from "./conclude";
+import { allPages } from "./jobs";
 import { obstacle } from "./session";
 
 /** Backs up what appears, and says when that stops and why, until interrupted or removed by the computer. */

@@ -4,28 +4,16 @@ import type { Engine } from "@homeward/engine";
 import type { ErrorCode } from "@homeward/protocol";
 import { type FolderRoll, SETTLE_MS, WHOLE_ROLL } from "../../device/roll";
 import { countOf } from "../format";
-import { fail, report, warn } from "../output";
-import { showProgress } from "../progress";
+import { fail, warn } from "../output";
+import { followProgress } from "./backup-progress";
 import { keepWatch } from "./backup-watch";
-import { aboutFile, allPages, summaryLine } from "./jobs";
+import { aboutFile, conclude } from "./conclude";
+import { allPages } from "./jobs";
 import { countFiles, openRoll, pathsOf } from "./roll";
-import { claimDatabase, interruption, noteStop, obstacle, withEngine } from "./session";
+import { claimDatabase, interruption, obstacle, withEngine } from "./session";
 
 /** How often a run goes back for files that are still being written. */
 const SETTLING_ROUNDS = 15;
-
-function drawProgress({ backup, transfers }: Engine, roll: FolderRoll): void {
-  const { phase, total, left, secondsLeft } = backup.state.getState();
-  const { unfinished, bytesLeft, bytesPerSecond } = transfers.state.getState();
-  if (phase === "waiting")
-    return void showProgress({ label: "Waiting for the computer…", done: 0, total: 0 });
-  if (left === 0) return void showProgress(null);
-  const { bytes } = roll.census();
-  // Only the next few photos are queued, so the rest are taken to be of average size.
-  const toGo = bytesLeft + (Math.max(0, left - unfinished) * bytes) / total;
-  const label = `${countOf(left, "item")} to go`;
-  showProgress({ label, done: Math.max(0, bytes - toGo), total: bytes, bytesPerSecond, secondsLeft });
-}
 
 async function runToEnd(engine: Engine, roll: FolderRoll, signal: AbortSignal): Promise<ErrorCode | null> {
   for (let round = 0; ; round++) {
@@ -82,9 +70,7 @@ export function backup(dir: string, { watch }: { watch?: boolean }): Promise<voi
       engine.transfers.onSettled(({ outcome }) => {
         if (outcome === "stored") uploaded++;
       });
-      const stopDrawing = [engine.backup.state, engine.transfers.state].map((state) =>
-        state.subscribe(() => drawProgress(engine, roll)),
-      );
+      const stopDrawing = followProgress(engine, roll);
 
       await engine.backup.setAlbums([WHOLE_ROLL]);
       await engine.transfers.retryFailed();
@@ -92,19 +78,9 @@ export function backup(dir: string, { watch }: { watch?: boolean }): Promise<voi
       const stoppedBy = await (watch ? keepWatch(engine, root, signal) : runToEnd(engine, roll, signal));
       // A run that could not start may have ended before its scan did.
       if (stoppedBy) await engine.backup.scan();
-      for (const stop of stopDrawing) stop();
-      showProgress(null);
+      stopDrawing();
 
-      const counts = await takeStock(engine, root, roll, uploaded);
-      if (counts.failed > 0) process.exitCode = 1;
-      report(
-        { ...counts, ...noteStop(engine, stoppedBy) },
-        summaryLine(uploaded, "backed up", {
-          skipped: counts.skipped,
-          failed: counts.failed,
-          ignored: counts.ignored,
-        }),
-      );
+      conclude(engine, stoppedBy, await takeStock(engine, root, roll, uploaded));
     },
     { sql, photos: roll },
   );

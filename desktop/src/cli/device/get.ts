@@ -2,11 +2,12 @@ import { mkdir, utimes } from "node:fs/promises";
 import { resolve } from "node:path";
 import { HomewardError } from "@homeward/protocol";
 import { writing } from "../../device/file-errors";
-import { fail, report, showStatus } from "../output";
+import { fail, showStatus } from "../output";
+import { aboutFile, conclude } from "./conclude";
 import { planDownload } from "./download-plan";
-import { aboutFile, Jobs, summaryLine } from "./jobs";
+import { Jobs } from "./jobs";
 import { libraryPath, shownPath, withRemote } from "./remote";
-import { claimDatabase, interruption, noteStop } from "./session";
+import { claimDatabase, interruption } from "./session";
 
 export function get(typed: string, dir: string): Promise<void> {
   const path = libraryPath(typed);
@@ -32,12 +33,7 @@ export function get(typed: string, dir: string): Promise<void> {
 
     for (const { message } of plan.failures) fail(message);
     for (const job of jobs.failures) fail(aboutFile(shownPath(job.sourcePath), job.errorMessage));
-    const { moved: downloaded, skipped, failed: unfetched } = jobs.counts;
-    const failed = unfetched + plan.failures.length;
-    if (failed > 0) process.exitCode = 1;
-    report(
-      { downloaded, skipped, failed, ...noteStop(engine, jobs.stoppedBy) },
-      summaryLine(downloaded, "downloaded", { "already here": skipped, failed }),
-    );
+    const { moved, skipped, failed } = jobs.counts;
+    conclude(engine, jobs.stoppedBy, { downloaded: moved, skipped, failed: failed + plan.failures.length });
   }, sql);
 }

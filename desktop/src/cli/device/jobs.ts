@@ -67,18 +67,3 @@ export class Jobs {
     showProgress({ label: `${countOf(unfinished, "file")} to go`, ...progress, bytesPerSecond, secondsLeft });
   }
 }
-
-/** As `3 files uploaded, 2 already there, 1 failed.` */
-export function summaryLine(moved: number, verb: string, others: Record<string, number>): string {
-  const rest = Object.entries(others).filter(([, count]) => count > 0);
-  const parts = [
-    `${countOf(moved, "file")} ${verb}`,
-    ...rest.map(([label, count]) => `${count.toLocaleString("en-US")} ${label}`),
-  ];
-  return `${parts.join(", ")}.`;
-}
-
-/** A cause, with the file's name unless it has that already. */
-export function aboutFile(path: string, cause: string | null): string {
-  return cause?.includes(path) ? cause : `${path}: ${cause}`;
-}

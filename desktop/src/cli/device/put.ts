@@ -1,10 +1,11 @@
 import { resolve } from "node:path";
 import type { Engine } from "@homeward/engine";
 import { HomewardError, parentPath } from "@homeward/protocol";
-import { describeError, fail, report, showStatus, warn } from "../output";
-import { aboutFile, Jobs, summaryLine } from "./jobs";
+import { describeError, fail, showStatus, warn } from "../output";
+import { aboutFile, conclude } from "./conclude";
+import { Jobs } from "./jobs";
 import { libraryPath, type Remote, shownPath, withRemote } from "./remote";
-import { claimDatabase, interruption, noteStop } from "./session";
+import { claimDatabase, interruption } from "./session";
 import { planUpload } from "./upload-plan";
 
 /** A tree can reach into a locked folder below its target. Gives whether anything is worth another run. */
@@ -53,12 +54,7 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
 
     failures.forEach(fail);
     for (const job of jobs.failures) fail(aboutFile(job.sourcePath, job.errorMessage));
-    const { moved: uploaded, skipped, failed: unsent } = jobs.counts;
-    const failed = unsent + failures.length;
-    if (failed > 0) process.exitCode = 1;
-    report(
-      { uploaded, skipped, failed, ...noteStop(engine, jobs.stoppedBy) },
-      summaryLine(uploaded, "uploaded", { "already there": skipped, failed }),
-    );
+    const { moved, skipped, failed } = jobs.counts;
+    conclude(engine, jobs.stoppedBy, { uploaded: moved, skipped, failed: failed + failures.length });
   }, sql);
 }

@@ -3,7 +3,7 @@ import { type ErrorCode, HomewardError } from "@homeward/protocol";
 import type { WorkKind } from "../../device/databases";
 import { deviceDatabases, type EngineSetup, withNodeEngine } from "../../device/open-engine";
 import type { NodeSql } from "../../device/sql";
-import { describeError, fail, warn } from "../output";
+import { describeError, warn } from "../output";
 import { showProgress } from "../progress";
 
 const REPAIR = "run `homeward forget`, then `homeward pair`";
@@ -60,15 +60,4 @@ export function interruption(): AbortSignal {
   const controller = new AbortController();
   for (const name of ["SIGINT", "SIGTERM"]) process.once(name, () => controller.abort());
   return controller.signal;
-}
-
-/** Says why a run ended early, if it did, and gives the same for the JSON result. */
-export function noteStop(
-  engine: Engine,
-  stoppedBy: ErrorCode | null,
-): { error?: ReturnType<typeof describeError> } {
-  if (!stoppedBy) return {};
-  const error = describeError(obstacle(stoppedBy, engine.trust.state.getState()));
-  fail(error.message);
-  return { error };
 }

@@ -1,5 +1,7 @@
 /** A burst of events gives one scan, and a long copy one every so often. */
 const GATHER_MS = 250;
+/** A network drive sends no events, nor does a drive that was plugged in again. */
+const LOOK_ANYWAY_MS = 60_000;
 
 /** Tells of changes under a folder, and holds back what is still being written. */
 export class Changes {
@@ -28,8 +30,10 @@ export class Changes {
     );
     // Whatever changed while the watch was being set up.
     watching.then(() => this.announce(GATHER_MS), this.options.onError);
+    const looking = setInterval(listener, LOOK_ANYWAY_MS).unref();
     this.listeners.add(listener);
     return () => {
+      clearInterval(looking);
       this.listeners.delete(listener);
       watching.then((watch) => watch.unsubscribe()).catch(() => {});
     };
