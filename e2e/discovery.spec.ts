@@ -1,9 +1,6 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { hostname, tmpdir } from "node:os";
 import { join } from "node:path";
-import { createInterface } from "node:readline";
 import { builtPath } from "@homeward/desktop/built";
 import { serviceOf } from "@homeward/testkit/demo/announce";
 import { drawPhoto } from "@homeward/testkit/demo/camera";
@@ -12,6 +9,7 @@ import { chromium } from "@playwright/test";
 import { chromiumPath, PHONE_SCREEN, QUIET_FLAGS } from "./support/chromium";
 import { expect, test } from "./support/fixtures";
 import { watchForOffences } from "./support/guard";
+import { DEMO, startProgram } from "./support/programs";
 import { pairOnScreen, passOnboarding, visible } from "./support/steps";
 
 test.describe("between two network namespaces", () => {
@@ -20,24 +18,15 @@ test.describe("between two network namespaces", () => {
     for (const close of closers.splice(0).reverse()) await close();
   });
 
-  /** Runs Node on a host until the test ends, and gives the first match of `ready` in its output. */
-  async function startOn(host, ready, parameters, env) {
-    const [program, ...rest] = [...host.prefix, process.execPath, ...parameters];
-    const child = spawn(program, rest, {
-      env: { ...process.env, ...env },
-      stdio: ["ignore", "pipe", "inherit"],
-    });
-    const ended = once(child, "close");
-    closers.push(() => child.kill() && ended);
-    for await (const line of createInterface(child.stdout)) {
-      const match = ready.exec(line);
-      if (match) return match[0];
-    }
-    throw new Error(`${parameters.join(" ")} ended before it was ready.`);
+  function startOn(host, command, env) {
+    const program = startProgram([...host.prefix, ...command], env);
+    closers.push(program.stop);
+    return program;
   }
 
   test("check 1: a fresh install finds the companion by mDNS within 15 s", async ({ web }) => {
     test.skip(!needsLan("check 1"));
+    test.slow();
     const folder = await mkdtemp(join(tmpdir(), "homeward-lan-"));
     closers.push(() => rm(folder, { recursive: true, force: true }));
     const lan = await startLan();
@@ -47,12 +36,11 @@ test.describe("between two network namespaces", () => {
       join(folder, name),
     );
     const homeward = builtPath("homeward.js");
-    const serve = [homeward, "serve", "--library", library, "--no-open", "--json"];
-    await startOn(lan.home, /"port"/, serve, { HOMEWARD_HOME: home });
+    const serve = [process.execPath, homeward, "serve", "--library", library, "--no-open", "--json"];
+    const code = await startOn(lan.home, serve, { HOMEWARD_HOME: home }).printed(/"code":"(\d{6})"/);
     await mkdir(roll);
     await writeFile(join(roll, "IMG_0001.jpg"), await drawPhoto(1));
-    const demo = ["--import", "tsx", "scripts/demo.ts", "--discover", "--no-open", "--roll", roll];
-    const link = await startOn(lan.phone, /http:\S+/, demo, { HOMEWARD_WEB: web });
+    const demo = startOn(lan.phone, [...DEMO, "--discover", "--roll", roll], { HOMEWARD_WEB: web });
 
     await writeFile(launcher, `#!/bin/sh\nexec ${lan.phone.prefix.join(" ")} "${chromiumPath}" "$@"\n`, {
       mode: 0o755,
@@ -62,7 +50,7 @@ test.describe("between two network namespaces", () => {
     const context = await browser.newContext(PHONE_SCREEN);
     const offences = watchForOffences(context);
     const page = await context.newPage();
-    await page.goto(link);
+    await page.goto(await demo.printed(/Phone app: +(\S+)/));
     await passOnboarding(page);
 
     const row = page.getByTestId("server-row");
@@ -71,9 +59,6 @@ test.describe("between two network namespaces", () => {
     await expect(row).toContainText("Linux");
     await expect(row).toContainText(/10\.213\.[01]\.2/);
 
-    const { code } = JSON.parse(
-      await lan.home.run("env", `HOMEWARD_HOME=${home}`, process.execPath, homeward, "code", "--json"),
-    );
     await pairOnScreen(page, code);
     await page.getByTestId("albums-save").click();
     await expect(visible(page, "badge-both")).toHaveCount(1);

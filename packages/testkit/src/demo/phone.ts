@@ -1,8 +1,10 @@
+import { once } from "node:events";
 import { mkdirSync } from "node:fs";
 import { basename, join } from "node:path";
 import { folderRoll, nodeFiles, nodeTransport } from "@homeward/desktop/device/index";
+import { firstFrame } from "@homeward/desktop/library/thumbnails/video-frame";
 import { type Ports, type ServiceBrowser, systemClock, type TransportRequest } from "@homeward/engine";
-import { HomewardError, shownPart } from "@homeward/protocol";
+import { HomewardError, mediaTypeOf, shownPart } from "@homeward/protocol";
 import sharp from "sharp";
 import type { Handover, Permissions } from "../bridge/api";
 import { testCrypto } from "../bytes";
@@ -46,7 +48,7 @@ export class DemoPhone {
   readonly handedOver: { to: Handover["to"]; files: { name: string; mime: string; sha256: string }[] }[] = [];
   /** Each request to the computer that got an answer, as `PUT /transfers/…`. */
   readonly requests: string[] = [];
-  /** Awaited before each request, so that a test can hold one back. */
+  /** Awaited before each request, so that a test can hold one back until it is cancelled, or fail it. */
   beforeRequest: (request: TransportRequest) => unknown = () => {};
 
   readonly #files = nodeFiles();
@@ -78,6 +80,7 @@ export class DemoPhone {
       photos: {
         ...this.confinement.photos(photos),
         access: async () => (this.permissions.photos === "undetermined" ? "denied" : this.permissions.photos),
+        poster: (assetId) => this.pictureOf(assetId).catch(() => null),
       },
       notifier: this.notifier,
       report: console.error,
@@ -102,9 +105,11 @@ export class DemoPhone {
     const { photos } = this.ports;
     const part = shownPart((await photos.parts(assetId))?.parts ?? []);
     if (!part) throw new HomewardError("source_missing", `${assetId} is not in the roll.`);
-    const { uri } = await photos.openPart(assetId, part.key, false);
+    const uri = this.confinement.readable((await photos.openPart(assetId, part.key, false)).uri);
     const fit = { fit: "inside", withoutEnlargement: true } as const;
-    return sharp(uri).rotate().resize(PICTURE_PIXELS, PICTURE_PIXELS, fit).jpeg().toBuffer();
+    const picture = mediaTypeOf(part.name)?.kind === "video" ? await firstFrame(uri) : uri;
+    if (!picture) throw new HomewardError("source_unreadable", `No frame of ${assetId} can be read.`);
+    return sharp(picture).rotate().resize(PICTURE_PIXELS, PICTURE_PIXELS, fit).jpeg().toBuffer();
   }
 
   async close(): Promise<void> {
@@ -115,7 +120,8 @@ export class DemoPhone {
   }
 
   async #request(request: TransportRequest) {
-    await this.beforeRequest(request);
+    const { signal = new AbortController().signal } = request;
+    await Promise.race([this.beforeRequest(request), signal.aborted || once(signal, "abort")]);
     const response = await this.#transport.request(request);
     this.requests.push(`${request.method} ${request.path}`);
     return response;
