@@ -14,6 +14,7 @@ for (let seed = first; seed <= last; seed++) {
     failed++;
     console.error(first === last ? error : String(error).split("\nafter\n")[0]);
   }
+  if (seed % 100 === 0) console.log(`Seed ${seed} done.`);
 }
 console.log(
   `${totals.stored} files stored, ${totals.chunked} of them in chunks; ${totals.freed} assets freed`,

@@ -41,7 +41,7 @@ export interface ClientOptions {
   signal: AbortSignal;
   session?: { token: string; sealer: Sealer; grants(): string[] };
   /** Sees each failure, and gives the error to throw. */
-  onError?(error: HomewardError): HomewardError;
+  onError?(error: HomewardError, grantsSent: string[]): HomewardError;
 }
 
 interface Exchange extends CallOptions {
@@ -104,6 +104,7 @@ export function createServerClient({
     const request = new AbortController();
     const listening = [signal, given.signal].map((cause) => onAbort(cause, () => request.abort()));
     const params: Record<string, string | number | undefined> = { id: given.id, ...given.params };
+    const grants = session?.grants() ?? [];
     const body = given.json === undefined ? given.sealed : encodeJson(given.json);
     try {
       const { status, data } = await http.request<Uint8Array>({
@@ -114,7 +115,7 @@ export function createServerClient({
         headers: {
           [PROTOCOL_HEADER]: String(PROTOCOL_VERSION),
           authorization: session && `Bearer ${session.token}`,
-          [UNLOCK_HEADER]: session?.grants().join(",") || undefined,
+          [UNLOCK_HEADER]: grants.join(",") || undefined,
           "content-type": body && (given.sealed ? "application/octet-stream" : "application/json"),
         },
         timeout: IDLE_TIMEOUT_MS[lane] + Math.ceil((given.workBytes ?? 0) / WORK_BYTES_PER_MS),
@@ -127,7 +128,7 @@ export function createServerClient({
       if (given.signal?.aborted) throw cancelled();
       if (signal.aborted) throw new HomewardError("unreachable", "The connection to the computer has ended.");
       const error = HomewardError.from(thrown);
-      throw onError?.(error) ?? error;
+      throw onError?.(error, grants) ?? error;
     } finally {
       for (const stop of listening) stop();
     }

@@ -52,8 +52,12 @@ export async function createLocks({ db, facts, changed }: Base, connection: Conn
 
   connection.unlocks = {
     grants: (lane) => [...open.values(), ...(lane === "bulk" ? lingering : [])].map(({ grant }) => grant),
-    refused(lockedPath) {
-      if (open.delete(nameKey(lockedPath))) publish();
+    refused(lockedPath, grantsSent) {
+      // A request that set out before the unlock says nothing of it.
+      const unlock = open.get(nameKey(lockedPath));
+      if (!unlock || !grantsSent.includes(unlock.grant)) return;
+      open.delete(nameKey(lockedPath));
+      publish();
     },
   };
   connection.onStatus((status) => rememberLocked(status.lockedPaths));

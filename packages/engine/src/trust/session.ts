@@ -9,8 +9,8 @@ export type Lane = TransportRequest["lane"];
 
 export interface Unlocks {
   grants(lane: Lane): string[];
-  /** The computer wants that folder's PIN, whatever grant was sent. */
-  refused(lockedPath: string): void;
+  /** The computer wants that folder's PIN in spite of those grants. */
+  refused(lockedPath: string, grantsSent: string[]): void;
 }
 
 /** The clients of one stretch of being online. Ending it stops every request at once. */
@@ -38,8 +38,8 @@ export function openSession(
   const stopListening = onAbort(signal, () => life.abort());
   const sealer = createSealer(ports.crypto, hexToBytes(credentials.sessionKey));
 
-  function onError(error: HomewardError): HomewardError {
-    if (error.details.lockedPath !== undefined) unlocks.refused(error.details.lockedPath);
+  function onError(error: HomewardError, grantsSent: string[]): HomewardError {
+    if (error.details.lockedPath !== undefined) unlocks.refused(error.details.lockedPath, grantsSent);
     if (isConnectionError(error.code)) onTrouble();
     // Another certificate may only mean that another computer has the address. The check decides.
     return error.code === "identity_changed" ? connectionError("unreachable") : error;

@@ -213,6 +213,20 @@ describe("the connection", () => {
 });
 
 describe("unlocks", () => {
+  test("a late refusal of a request from before the unlock does not end it, and a changed PIN does", async () => {
+    const phone = await newPhone();
+    const unlocked = () => phone.engine.locks.state.getState().unlocked;
+    const list = () => phone.engine.files.list("Private").catch((error) => error.code);
+    phone.server.library.setPin("Private", "1234");
+    phone.server.latencyMs = ({ route }) => (route === "listFiles" ? 100 : 0);
+    const early = list();
+    await phone.clock.advance(10);
+    await phone.engine.locks.unlock("Private", "1234");
+    expect([await phone.call(early), unlocked()]).toEqual(["folder_locked", ["Private"]]);
+    phone.server.inject({ route: "listFiles", effect: "folder_locked", details: { lockedPath: "Private" } });
+    expect([await phone.call(list()), unlocked()]).toEqual(["folder_locked", []]);
+  });
+
   test("an upload begun in an unlocked folder ends after the user has left it, and shows no name", async () => {
     const phone = await newPhone();
     phone.server.library.setPin("Private", "1234");
