@@ -4,12 +4,13 @@ import { BYTES_PER_MB, type CacheApi, type Lease } from "../../api";
 import type { Base } from "../../core";
 import { onAbort } from "../../lib/abort";
 import { coalesce, forEachLimited } from "../../lib/async";
+import { Holders } from "../holders";
 import type { CacheRow } from "../tables";
 import { takeTurns } from "../turns";
-import { CacheFolder, type Slot } from "./layout";
+import { type Draft, takeIn } from "./intake";
+import { CacheFolder, FILES_AT_ONCE, type Slot } from "./layout";
 import { Ledger } from "./ledger";
 
-const FILES_AT_ONCE = 16;
 const EVICTED_AT_ONCE = 64;
 /** Leaves the first screen to itself. */
 const FIRST_CHECK_MS = 5000;
@@ -39,10 +40,10 @@ export class Cache implements CacheApi {
   private readonly ledger;
   private readonly folder;
   private readonly inTurn = takeTurns();
-  private readonly holders = new Map<string, number>();
+  private readonly holders = new Holders();
+  private readonly drafts: Draft[] = [];
   private readonly evicting = new Set<string>();
   private withdrawal: Promise<unknown> = Promise.resolve();
-  private anyLeaving = true;
 
   constructor(private readonly base: Base) {
     this.ledger = new Ledger(base.db);
@@ -57,7 +58,7 @@ export class Cache implements CacheApi {
   async open(): Promise<void> {
     const { ports, settings, spawn, closing } = this.base;
     await this.ledger.load();
-    if (this.state.getState().bytes > 0) spawn(this.trim());
+    spawn(this.trim());
     onAbort(
       closing,
       ports.clock.after(FIRST_CHECK_MS, () => spawn(this.reconcile())),
@@ -112,10 +113,7 @@ export class Cache implements CacheApi {
   /** Those entries can no longer be found, and go as soon as nobody holds them. */
   async withdraw(which: Expression<SqlBool>): Promise<void> {
     this.generation++;
-    const marked = this.inTurn(async () => {
-      await this.ledger.markLeaving(which);
-      this.anyLeaving = true;
-    });
+    const marked = this.inTurn(() => this.ledger.markLeaving(which));
     this.withdrawal = marked.catch(() => {});
     await marked;
     await this.trim();
@@ -138,64 +136,29 @@ export class Cache implements CacheApi {
   });
 
   private admit({ slot, sizeBytes, write }: Arrival, generation: number | null): Promise<Held> {
-    return this.folder.withDraft(async (draft) => {
-      await write(draft);
+    return this.folder.withDraft(async (uri) => {
+      await write(uri);
       return this.holding([slot.key], async () => {
         const stays = () => generation === this.generation && sizeBytes <= this.limitBytes;
-        const entry = { draft, row: { ...slot, sizeBytes }, stays };
-        this.entering.push(entry);
-        const held = this.lease(await this.enter().then((outcomes) => outcomes(entry)));
+        const draft = { uri, slot, sizeBytes, stays };
+        this.drafts.push(draft);
+        const held = this.lease((await this.takeInDrafts())(draft));
         await this.trim().catch(this.base.ports.report);
         return held;
       });
     });
   }
 
-  private readonly entering: Entry[] = [];
-
-  /** Places the drafts that have gathered, and records them in one write. */
-  private readonly enter = coalesce(() =>
-    this.inTurn(async () => {
-      const entries = this.entering.splice(0);
-      const firsts = [...new Map(entries.map((entry) => [entry.row.key, entry])).values()];
-      const before = new Map(
-        (await this.ledger.find(firsts.map(({ row }) => row.key))).map((row) => [row.key, row]),
-      );
-      const placed = new Map<string, Omit<CacheRow, "lastUse">>();
-      const failures = new Map<string, unknown>();
-      await forEachLimited(firsts, FILES_AT_ONCE, async ({ draft, row, stays }) => {
-        try {
-          // One that is whole already may be in use, so it stays and the draft goes.
-          const old = before.get(row.key);
-          const keepsOld = old !== undefined && (await this.folder.isWhole(old));
-          if (!keepsOld) await this.folder.place(draft, row);
-          const { key, kind, content, name, sizeBytes } = keepsOld ? old : row;
-          placed.set(key, { key, kind, content, name, sizeBytes, leaving: stays() ? 0 : 1 });
-        } catch (error) {
-          failures.set(row.key, error);
-        }
-      });
-      const rows = [...placed.values()];
-      this.anyLeaving ||= rows.some(({ leaving }) => leaving);
-      await this.ledger
-        .add(
-          rows,
-          [...before.values()].filter(({ key }) => placed.has(key)),
-        )
-        .catch((error) => {
-          this.base.spawn(this.reconcile());
-          throw error;
-        });
-      return ({ row }: Entry) => {
-        const outcome = placed.get(row.key);
-        if (!outcome) throw failures.get(row.key);
-        return outcome;
-      };
+  private readonly takeInDrafts = coalesce(() =>
+    this.inTurn(() => takeIn(this.folder, this.ledger, this.drafts.splice(0))).catch((error) => {
+      // Files may have been placed that could not be recorded.
+      this.base.spawn(this.reconcile());
+      throw error;
     }),
   );
 
   private readonly trim = coalesce(async () => {
-    while (this.anyLeaving && (await this.inTurn(() => this.evictLeaving())));
+    while (this.ledger.anyLeaving && (await this.inTurn(() => this.evictLeaving())));
     await this.shrinkTo(this.limitBytes);
   });
 
@@ -212,9 +175,9 @@ export class Cache implements CacheApi {
 
   /** Gives false when there is nothing more to be done. */
   private async evictLeaving(): Promise<boolean> {
-    const rows = await this.ledger.oldest(1, [...this.holders.keys()], EVICTED_AT_ONCE);
+    const rows = await this.ledger.oldest(1, this.holders.keys, EVICTED_AT_ONCE);
     await this.evict(rows.filter(({ key }) => !this.holders.has(key)));
-    if (rows.length === 0) this.anyLeaving = (await this.ledger.oldest(1, [], 1)).length > 0;
+    if (rows.length === 0) await this.ledger.recheckLeaving();
     return rows.length > 0;
   }
 
@@ -222,7 +185,7 @@ export class Cache implements CacheApi {
   private async evictOldest(limitBytes: number): Promise<boolean> {
     let excess = this.state.getState().bytes - (await this.ledger.leavingBytes()) - limitBytes;
     if (excess <= 0) return false;
-    const rows = await this.ledger.oldest(0, [...this.holders.keys()], EVICTED_AT_ONCE);
+    const rows = await this.ledger.oldest(0, this.holders.keys, EVICTED_AT_ONCE);
     const evicted: CacheRow[] = [];
     for (const row of rows) {
       if (excess <= 0 || this.holders.has(row.key)) continue;
@@ -254,17 +217,10 @@ export class Cache implements CacheApi {
   }
 
   private hold(key: string): () => void {
-    let held = true;
-    this.holders.set(key, (this.holders.get(key) ?? 0) + 1);
-    return () => {
-      if (!held) return;
-      held = false;
-      const left = (this.holders.get(key) ?? 0) - 1;
-      if (left > 0) return void this.holders.set(key, left);
-      this.holders.delete(key);
-      const untidy = this.anyLeaving || this.state.getState().bytes > this.limitBytes;
+    return this.holders.hold(key, () => {
+      const untidy = this.ledger.anyLeaving || this.state.getState().bytes > this.limitBytes;
       if (untidy && !this.base.closing.aborted) this.base.spawn(this.trim());
-    };
+    });
   }
 
   private lease(slot: Slot): Held {
@@ -275,10 +231,4 @@ export class Cache implements CacheApi {
       again: () => this.lease(slot),
     };
   }
-}
-
-interface Entry {
-  draft: string;
-  row: Slot & { sizeBytes: number };
-  stays(): boolean;
 }

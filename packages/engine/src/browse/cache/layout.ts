@@ -11,6 +11,7 @@ import type { CacheRow } from "../tables";
  */
 
 const DRAFTS = "drafts";
+export const FILES_AT_ONCE = 16;
 
 export type Slot = Pick<CacheRow, "key" | "kind" | "content" | "name">;
 

@@ -13,6 +13,8 @@ export class Ledger {
     bytes: 0,
     byKind: { thumbnail: 0, preview: 0, poster: 0, file: 0, share: 0 },
   }));
+  /** False only when none is, which spares a release the query. */
+  anyLeaving = true;
   private lastUse = 0;
 
   constructor(private readonly db: Database) {}
@@ -71,12 +73,18 @@ export class Ledger {
       "cacheEntries",
       rows.map((row) => ({ ...row, lastUse })),
     );
+    this.anyLeaving ||= rows.some(({ leaving }) => leaving);
     this.count(replaced, -1);
     this.count(rows, 1);
   }
 
   async markLeaving(which: Expression<SqlBool>): Promise<void> {
     await this.db.updateTable("cacheEntries").set({ leaving: 1 }).where(which).execute();
+    this.anyLeaving = true;
+  }
+
+  async recheckLeaving(): Promise<void> {
+    this.anyLeaving = (await this.oldest(1, [], 1)).length > 0;
   }
 
   async remove(rows: CacheRow[]): Promise<void> {

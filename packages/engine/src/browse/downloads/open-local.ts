@@ -4,11 +4,12 @@ import type { Core } from "../../core";
 import { throwIfAborted } from "../../lib/abort";
 import type { Cache } from "../cache/cache";
 import { shareSlot } from "../cache/layout";
+import { Holders } from "../holders";
 import { idOf } from "../keys";
 
 export function localOpener({ db, ports, settings, spawn }: Core, cache: Cache): DownloadsApi["openLocal"] {
   const { photos, files } = ports;
-  const users = new Map<string, number>();
+  const users = new Holders();
 
   /** Backup reads the same copy, and lets go of it itself. */
   async function releaseUnlessNeeded(assetId: string, key: string, part: string) {
@@ -23,16 +24,7 @@ export function localOpener({ db, ports, settings, spawn }: Core, cache: Cache):
 
   async function borrow(assetId: string, key: string): Promise<Lease> {
     const part = JSON.stringify([assetId, key]);
-    let held = true;
-    users.set(part, (users.get(part) ?? 0) + 1);
-    function release() {
-      if (!held) return;
-      held = false;
-      const left = (users.get(part) ?? 0) - 1;
-      if (left > 0) return void users.set(part, left);
-      users.delete(part);
-      spawn(releaseUnlessNeeded(assetId, key, part));
-    }
+    const release = users.hold(part, () => spawn(releaseUnlessNeeded(assetId, key, part)));
     try {
       const { uri } = await photos.openPart(assetId, key, settings.state.getState().fetchCloudOriginals);
       return { uri, release };

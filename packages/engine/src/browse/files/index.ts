@@ -88,7 +88,6 @@ export function createFiles(core: Core, { gates, listings, secrecy, kept }: Part
     return result;
   }
 
-  /** Its pictures go at once, before the media listing has told of it. */
   async function moved(path: string, entry: RemoteEntry) {
     await listings.replaceEntry(path, entry);
     await kept.follow(path, entry.path);
