@@ -130,7 +130,7 @@ test("a change of albums is saved, or discarded after a question", async ({ app,
 
 async function openReport(engine) {
   engine.start();
-  await expect.poll(async () => (await engine.files.entry("/report.pdf"))?.sha256).toBeTruthy();
-  const entry = await engine.files.entry("/report.pdf");
+  await expect.poll(async () => (await engine.files.entry("report.pdf"))?.sha256).toBeTruthy();
+  const entry = await engine.files.entry("report.pdf");
   (await engine.downloads.open({ ...entry, modifiedAt: Date.parse(entry.modifiedAt) })).release();
 }

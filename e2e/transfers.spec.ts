@@ -78,7 +78,7 @@ test("a photo deleted from the computer is listed as skipped until Back up again
   await app.openPaired({
     screen: "/transfers",
     backedUp: true,
-    prepare: async (engine) => engine.files.remove(`/${(await app.libraryFiles())[0]}`),
+    prepare: async (engine) => engine.files.remove((await app.libraryFiles())[0]),
   });
   await page.getByTestId("open-skipped").click();
   await expect(page.getByTestId("asset-row")).toContainText(name);
