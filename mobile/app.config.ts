@@ -57,6 +57,8 @@ const config: ExpoConfig = {
       "ACCESS_NOTIFICATION_POLICY",
       "SCHEDULE_EXACT_ALARM",
       "SYSTEM_ALERT_WINDOW",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
       "WRITE_EXTERNAL_STORAGE",
     ),
   },

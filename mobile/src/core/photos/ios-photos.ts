@@ -89,7 +89,7 @@ export const iosPhotos: SystemPhotos = {
     const asset = await inspect(assetId);
     const resource = asset?.resources.find((candidate) => keyOf(candidate) === key);
     if (!asset || !resource) throw new HomewardError("source_missing", "The item is no longer in Photos.");
-    const uri = await copyOfPart({ assetId, key, version: asset.version }, (target) =>
+    const uri = await copyOfPart({ assetId, key, version: asset.version, name: resource.name }, (target) =>
       device
         .exportResource(assetId, resource.type, resource.name, locate(target), allowCloud)
         .catch((error) => {

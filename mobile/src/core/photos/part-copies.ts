@@ -1,4 +1,4 @@
-import { sha256Hex } from "@homeward/protocol";
+import { sha256Hex, splitName } from "@homeward/protocol";
 import { crypto } from "../crypto";
 import { files } from "../files";
 import { PART_COPIES_FOLDER } from "../files/locations";
@@ -25,11 +25,12 @@ function oneAtATime<T>(folder: string, work: () => Promise<T>): Promise<T> {
 
 /** The copy of this version of a part. `write` makes it unless an earlier run has. */
 export function copyOfPart(
-  { assetId, key, version }: { assetId: string; key: string; version: string },
+  { assetId, key, version, name }: Record<"assetId" | "key" | "version" | "name", string>,
   write: (uri: string) => Promise<void>,
 ): Promise<string> {
   const folder = folderOf(assetId, key);
-  const copy = files.join(folder, hashed(version));
+  // The video player tells a format by its extension.
+  const copy = files.join(folder, hashed(version) + splitName(name).extension);
   return oneAtATime(folder, async () => {
     if (await files.stat(copy)) return copy;
     await files.remove(folder);
