@@ -60,7 +60,9 @@ describe.runIf(needsLan("the command between two hosts", ["nft"]))("between two 
     const before = await mine.serve("--host", lan.home.fast);
     await lan.device.ok("pair", lan.home.fast, "--code", await mine.code());
     await before.kill();
-    await lan.home.run("ip", "address", "add", "10.213.0.3/24", "dev", "fast");
+    await lan.home.run("ip", "address", "add", "10.213.0.3/25", "dev", "fast");
+    await lan.home.run("ip", "address", "del", `${lan.home.fast}/24`, "dev", "fast");
+    await lan.home.run("ip", "address", "add", `${lan.home.fast}/32`, "dev", "wifi");
     await Promise.all([mine.serve("--host", "10.213.0.3"), other.serve("--host", lan.home.fast)]);
 
     expect(await lan.device.run("backup", scratchFolder({ "a.jpg": "a" }))).toMatchObject({
