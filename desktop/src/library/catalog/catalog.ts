@@ -70,6 +70,13 @@ export class Catalog {
     return undefined;
   }
 
+  /** As `copyOf`, preferring a copy that is named as a photo or video. */
+  bestCopyOf(sha256: string, accept: (file: FileEntry) => boolean = () => true): FileEntry | undefined {
+    return (
+      this.copyOf(sha256, (file) => file.stemKey !== null && accept(file)) ?? this.copyOf(sha256, accept)
+    );
+  }
+
   holds(sha256: string): boolean {
     return this.query.copies.get({ sha256 }) !== undefined;
   }

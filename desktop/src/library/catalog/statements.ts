@@ -18,7 +18,8 @@ const argsFor = <Name extends string>(...names: Name[]) =>
 const entries = builder.selectFrom("entries");
 const rows = entries.selectAll();
 const inFolder = rows.where("folder", "=", arg("folder"));
-const eitherKind = sql<boolean>`isFile in (0, 1)`;
+const named = (isFile: 0 | 1) =>
+  inFolder.where("isFile", "=", sql.lit(isFile)).where("nameKey", "=", arg("nameKey"));
 // "0" is the character after "/", so this is a range of the index.
 const below = sql<boolean>`(folder = @path or (folder >= @path || '/' and folder < @path || '0'))`;
 const byId = sql<boolean>`id = @id`;
@@ -38,9 +39,7 @@ export function prepareStatements(database: Database) {
     setComplete: prepare<None>(builder.updateTable("state").set({ complete: sql.lit(1) })),
 
     byId: prepare<{ id: number }, Entry>(rows.where(byId)),
-    named: prepare<{ folder: string; nameKey: string }, Entry>(
-      inFolder.where(eitherKind).where("nameKey", "=", arg("nameKey")),
-    ),
+    named: prepare<{ folder: string; nameKey: string }, Entry>(named(0).unionAll(named(1))),
     children: prepare<{ folder: string }, Entry>(inFolder),
     page: prepare<PageStart & { folder: string; limit: number }, Entry>(
       inFolder
@@ -86,8 +85,12 @@ export function prepareStatements(database: Database) {
         .where(below),
     ),
 
+    // Any failure undoes the whole transaction, so `or fail` spares SQLite a journal for each row.
     insert: prepare<EntryValues>(
-      builder.insertInto("entries").values(argsFor("isFile", ...PLACE, ...CONTENT)),
+      builder
+        .insertInto("entries")
+        .orFail()
+        .values(argsFor("isFile", ...PLACE, ...CONTENT)),
     ),
     update: prepare<EntryValues & { id: number }>(
       builder

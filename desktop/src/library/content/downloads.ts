@@ -86,7 +86,7 @@ export function visibleCopy(
   sha256: string,
 ): Promise<FileEntry | undefined> {
   return core.scanner.retryIfStale(async () => {
-    const choose = () => core.catalog.copyOf(sha256, ({ folder }) => core.guard.sees(caller, folder));
+    const choose = () => core.catalog.bestCopyOf(sha256, ({ folder }) => core.guard.sees(caller, folder));
     const file = await firstIntact(core, "glance", choose);
     if (file) await core.volume.assertReal(file.folder);
     return file;

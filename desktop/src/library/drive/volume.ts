@@ -10,6 +10,8 @@ import { driveMissing, StaleIndex } from "./failures";
 /** The library's folder, from when its drive is found until it is lost or closed. */
 export class Volume {
   closed = false;
+  private readonly stay = randomToken();
+  private drafts = 0;
   private readonly turns = pLimit(1);
   private readonly timers = new Set<() => void>();
 
@@ -35,7 +37,7 @@ export class Volume {
 
   /** A fresh name among the drafts, which are thrown away at every start. */
   draft(extension = ""): string {
-    return this.hidden("drafts", randomToken() + extension);
+    return this.hidden("drafts", `${this.stay}-${++this.drafts}${extension}`);
   }
 
   async prepare(): Promise<void> {

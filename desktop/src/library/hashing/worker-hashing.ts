@@ -1,11 +1,11 @@
-import { createHash, webcrypto } from "node:crypto";
+import { createHash } from "node:crypto";
 import { Worker } from "node:worker_threads";
 import { builtPath } from "../../built";
 import type { Hashing } from "../ports";
 import type { HashReply, HashRequest } from "./messages";
 
 const IDLE_MS = 10_000;
-/** Below this, handing bytes to another thread costs more than hashing them. */
+/** Below this, asking another thread costs more than the hash. */
 const INLINE_BYTES = 64 * 1024;
 
 /** One thread, started on demand and ended when it has been idle for a while. */
@@ -54,7 +54,7 @@ class HashThread {
   }
 }
 
-/** Running hashes have a thread of their own, so that reading a large file never holds up an upload. */
+/** What is arriving has a thread of its own, so that reading a large file never holds it up. */
 export function workerHashing(fileThreads = 2): Hashing {
   const streaming = new HashThread();
   const readers = Array.from({ length: fileThreads }, () => new HashThread());
@@ -73,10 +73,10 @@ export function workerHashing(fileThreads = 2): Hashing {
     },
     ofFile: (path) =>
       readers.reduce((best, reader) => (reader.load < best.load ? reader : best)).ask({ kind: "file", path }),
-    ofBytes: async (bytes) =>
+    ofWritten: async (path, bytes) =>
       bytes.length <= INLINE_BYTES
         ? createHash("sha256").update(bytes).digest("hex")
-        : Buffer.from(await webcrypto.subtle.digest("SHA-256", bytes)).toString("hex"),
+        : streaming.ask({ kind: "file", path }),
     close: async () => void (await Promise.all([streaming, ...readers].map((thread) => thread.close()))),
   };
 }

@@ -15,6 +15,7 @@ function openDatabase(path: string): Sqlite.Database {
     database.pragma("synchronous = FULL");
     database.pragma("fullfsync = ON");
     database.pragma("wal_autocheckpoint = 4000");
+    database.pragma("temp_store = MEMORY");
     database.pragma("cache_size = -8000");
     return database;
   } catch (error) {

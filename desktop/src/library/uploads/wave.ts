@@ -111,8 +111,7 @@ export class Wave {
       const folder = await this.ensure(null, backupFolder(target.takenAt));
       return { folder, name: nameForOriginal(catalog, folder, name, this.promisedIn(folder, arrival)) };
     }
-    const original =
-      catalog.copyOf(originalHash, (file) => file.stemKey !== null) ?? catalog.copyOf(originalHash);
+    const original = catalog.bestCopyOf(originalHash);
     if (!original) throw originalMissing();
     if (this.stems.has(this.stemOf(original) ?? "")) return "later";
     const isPromised = this.promisedIn(original.folder, arrival);
