@@ -103,7 +103,7 @@ async function play(steps) {
 }
 
 it("holds its size and in-use rules through any fetch, open, evict, clear, purge and crash", async () => {
-  const numRuns = Number(process.env.HOMEWARD_RUNS ?? 25);
+  const numRuns = Number(process.env.HOMEWARD_RUNS ?? 50);
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 12 }), play), {
     seed: 4,
     numRuns,

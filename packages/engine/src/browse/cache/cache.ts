@@ -149,13 +149,14 @@ export class Cache implements CacheApi {
     });
   }
 
-  private readonly takeInDrafts = coalesce(() =>
-    this.inTurn(() => takeIn(this.folder, this.ledger, this.drafts.splice(0))).catch((error) => {
+  private readonly takeInDrafts = coalesce(() => {
+    const drafts = this.drafts.splice(0);
+    return this.inTurn(() => takeIn(this.folder, this.ledger, drafts)).catch((error) => {
       // Files may have been placed that could not be recorded.
       this.base.spawn(this.reconcile());
       throw error;
-    }),
-  );
+    });
+  });
 
   private readonly trim = coalesce(async () => {
     while (this.ledger.anyLeaving && (await this.inTurn(() => this.evictLeaving())));

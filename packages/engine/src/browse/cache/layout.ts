@@ -34,6 +34,7 @@ export function shareSlot({ crypto }: Ports, content: string, name: string): Slo
 export class CacheFolder {
   private readonly files: Files;
   private readonly drafts = new Set<string>();
+  private readonly placed = new Set<string>();
 
   constructor(private readonly ports: Ports) {
     this.files = ports.files;
@@ -58,14 +59,19 @@ export class CacheFolder {
       return await use(uri);
     } finally {
       this.drafts.delete(name);
-      await this.files.remove(uri);
+      if (!this.placed.delete(uri)) await this.files.remove(uri);
     }
   }
 
-  async place(fromUri: string, slot: Slot): Promise<void> {
-    await this.remove(slot.key);
+  /** Takes the place of whatever is there. */
+  async place(draftUri: string, slot: Slot): Promise<void> {
+    if (slot.name !== null) await this.remove(slot.key);
     await this.files.makeFolder(slot.name === null ? this.inRoot(shardOf(slot.key)) : this.entry(slot.key));
-    await this.files.place(fromUri, this.uriOf(slot));
+    if (!(await this.files.place(draftUri, this.uriOf(slot)))) {
+      await this.remove(slot.key);
+      await this.files.place(draftUri, this.uriOf(slot));
+    }
+    this.placed.add(draftUri);
   }
 
   remove(key: string): Promise<void> {

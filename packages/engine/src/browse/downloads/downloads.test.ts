@@ -75,6 +75,20 @@ describe("opening", () => {
     expect(phone.server.requests("getChunk").filter(({ index }) => index === 0)).toHaveLength(1);
   });
 
+  it("opens a file again that was cleared while the rest of its batch was still being stored", async () => {
+    const phone = await browsingPhone();
+    const [first, second] = [phone.put("first.txt"), phone.put("second.txt")];
+    const { place } = phone.files;
+    phone.files.place = async (from, ...rest) => {
+      if (from.endsWith("second.txt")) await new Promise((resolve) => phone.clock.after(1000, resolve));
+      return place(from, ...rest);
+    };
+    await phone.engine.downloads.fetch([first, second]);
+    await phone.clock.advance(100);
+    await phone.engine.cache.clear();
+    expect(phone.textOf(await phone.view(first))).toBe("first.txt");
+  });
+
   it("rejects for a file that is gone, and opens it once it is back", async () => {
     const phone = await browsingPhone();
     const file = phone.put("a.txt");

@@ -16,6 +16,7 @@ const PURPOSE = "download";
 
 interface Waiter {
   id: string;
+  file: RemoteFile;
   jobId?: string;
   arrived(file: Held): void;
   failed(error: unknown): void;
@@ -37,7 +38,7 @@ export class Fetcher {
     const { queue, spawn } = core;
     queue.onDownloaded(PURPOSE, (_job, uri) => this.receive(uri));
     queue.onSettled((job) => {
-      if (job.purpose === PURPOSE && job.state !== "done") spawn(this.giveUp(job));
+      if (job.purpose === PURPOSE) spawn(job.state === "done" ? this.serveLatecomers(job) : this.giveUp(job));
     });
   }
 
@@ -71,7 +72,7 @@ export class Fetcher {
     await link.client();
     const stops: (() => void)[] = [];
     return new Promise<Held>((arrived, failed) => {
-      const waiter: Waiter = { id: this.rowOf(file).id, arrived, failed };
+      const waiter: Waiter = { id: this.rowOf(file).id, file, arrived, failed };
       this.waiters.add(waiter);
       const fail = (error: unknown) => this.waiters.delete(waiter) && failed(error);
       const queued = this.enqueue([file], false).then(([jobId]) => {
@@ -130,6 +131,16 @@ export class Fetcher {
     const held = await cache.add(arrival, gates.hiding(file.path) === null ? cache.generation : null);
     changed("files");
     return held;
+  }
+
+  /** Asking for a job between its hand-over and its end starts nothing, and the file may have gone again. */
+  private async serveLatecomers({ sourcePath }: TransferJob): Promise<void> {
+    const late = [...this.waiters].filter(({ file }) => file.path === sourcePath);
+    if (late.length > 0)
+      await this.enqueue(
+        late.map(({ file }) => file),
+        false,
+      );
   }
 
   private async giveUp(job: TransferJob): Promise<void> {
