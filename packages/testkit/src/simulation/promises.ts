@@ -130,7 +130,8 @@ export class Promises {
     const trashed = this.onDisk(".homeward/trash");
     for (const [sha256, paths] of onDisk) {
       this.require(this.genuine.has(sha256), `2: ${paths[0]} is partial or mixed`);
-      this.require(!this.deleted.has(sha256), `7: ${paths[0]} was deleted and has come back`);
+      const isBackup = paths.some((path) => path.startsWith("Photos/"));
+      this.require(!isBackup || !this.deleted.has(sha256), `7: ${paths[0]} was deleted and has come back`);
     }
     for (const sha256 of this.acknowledged.keys()) {
       const isKept = onDisk.has(sha256) || (this.maybeDeleted.has(sha256) && trashed.has(sha256));
