@@ -83,7 +83,7 @@ async function backUp({ port, code, page }: { port: number; code: string; page: 
 
   const thumbnails = at("library/.homeward/thumbnails");
   const hasThumbnail = () =>
-    existsSync(thumbnails) && filesIn(thumbnails).some((name) => name.endsWith(".jpg"));
+    existsSync(thumbnails) && filesIn(thumbnails).some((name) => name.endsWith(".thumbnail"));
   for (let waited = 0; !hasThumbnail(); waited += 1) {
     assert.ok(waited < 120, "no thumbnail was made");
     await sleep(1000);

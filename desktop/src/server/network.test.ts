@@ -3,9 +3,11 @@ import { describe, expect, it, onTestFinished } from "vitest";
 import { eventually, newDevice } from "../../test/command";
 import { scratchFolder } from "../../test/scratch";
 
-async function serveAtHome(...flags) {
+async function serveAtHome({ host, addAddress } = {}) {
   const lan = await startLan();
   onTestFinished(lan.close);
+  if (addAddress) await lan.home.run("ip", "addr", "add", `${host}/24`, "dev", "fast");
+  const flags = host ? ["--host", host] : [];
   const computer = newDevice({ prefix: lan.home.prefix });
   const running = computer.start(["serve", "--library", scratchFolder(), "--no-open", ...flags]);
   await eventually(() => running.output.stdout).toContain("\n");
@@ -35,8 +37,15 @@ describe.runIf(needsLan("the companion's addresses", ["ss"]))("on a network", ()
     expect(await device.names()).toEqual([]);
   });
 
+  it("is found at --host alone, also where that is an adapter's second address", async () => {
+    const host = "10.213.0.3";
+    const { device, listening } = await serveAtHome({ host, addAddress: true });
+    expect(await listening()).toEqual([host]);
+    expect((await device.ok("discover")).servers).toMatchObject([{ host }]);
+  });
+
   it("opens no mDNS socket with --host on loopback", async () => {
-    const { home, listening } = await serveAtHome("--host", "127.0.0.1");
+    const { home, listening } = await serveAtHome({ host: "127.0.0.1" });
     expect(await listening()).toEqual(["127.0.0.1"]);
     expect(await home.run("ss", "-Hlun")).toBe("");
   });
