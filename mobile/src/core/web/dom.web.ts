@@ -12,7 +12,7 @@ dialog.system::backdrop { background: #0007 }
 dialog.system form { display: flex; justify-content: space-around; margin-top: 10px; color: light-dark(#0060d0, #6cb2ff) }
 .system-shade { position: fixed; inset: 0 8px auto; z-index: 2147483647; max-width: 420px; margin: auto; pointer-events: none }
 .system-shade > * { pointer-events: auto }
-.system-shade > summary { width: fit-content; margin: auto; padding: 1px 14px 3px; font-size: 11px; list-style: none;
+.system-shade > summary { width: fit-content; margin: auto; padding: 0 14px 1px; font-size: 10px; line-height: 13px; list-style: none;
   border-radius: 0 0 10px 10px; background: light-dark(#dcdce1, #3a3a3c) }
 .system-notice { display: flex; align-items: center; margin-top: 6px }
 .system-notice > :first-child { flex: 1; padding: 12px 0 12px 16px; text-align: start }
