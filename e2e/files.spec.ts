@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { button, centreOf, entry, indexed, openMenu, pickFiles } from "./support/browsing";
+import { button, centreOf, enterPin, entry, indexed, openMenu, pickFiles } from "./support/browsing";
 import { expect, test } from "./support/fixtures";
 import { visible } from "./support/steps";
 
@@ -224,4 +224,31 @@ test("check 11: offline, the banner shows over the cached listing, and uploads s
   await companion.start();
   await expect(page.getByTestId("job-done")).toContainText("later.txt", { timeout: 60_000 });
   expect(await app.libraryFiles()).toEqual(["later.txt", "plan.txt"]);
+});
+
+test("a drag scrolls the list at its edge, and a drop on a locked folder asks for its PIN", async ({
+  page,
+  app,
+}) => {
+  const names = Array.from({ length: 24 }, (_, index) => `file-${10 + index}.txt`);
+  await app.putInLibrary("Private/will.txt", "will");
+  for (const name of names) await app.putInLibrary(name, name);
+  await app.openPaired({
+    screen: "/files",
+    async prepare(engine) {
+      for (const path of ["Private/will.txt", ...names]) await indexed(path)(engine);
+      await engine.locks.setPin("Private", "1234");
+    },
+  });
+  const folder = await centreOf(entry(page, "Private"));
+  await page.mouse.move(folder.x, 400);
+  await page.mouse.wheel(0, 3000);
+
+  await lift(page, "file-33.txt");
+  await page.mouse.move(folder.x, folder.y - 24, { steps: 4 });
+  await expect.poll(() => page.getByTestId("entry-list").evaluate((list) => list.scrollTop)).toBe(0);
+  await dropOn(page, folder);
+  await enterPin(page, "1234");
+  await button(page, "Move here").click();
+  await expect.poll(() => app.libraryFiles()).toContain("Private/file-33.txt");
 });

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
-import { readdir, stat } from "node:fs/promises";
+import { mkdir, readdir, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
-import { WHOLE_ROLL } from "@homeward/desktop/device/index";
+import { drawPhoto } from "@homeward/testkit/demo/camera";
 import { button, expectDrawn, hashOfFile, putPhotos, select, tile } from "./support/browsing";
 import { expect, test } from "./support/fixtures";
 
@@ -99,7 +99,8 @@ test("save to gallery restores a photo with its date, and it is not backed up ag
   companion,
 }) => {
   await putPhotos(app, 1);
-  await app.openPaired({ albums: [WHOLE_ROLL] });
+  await mkdir(join(phone.camera.roll, "Homeward"));
+  await app.openPaired({ albums: ["Camera", "Homeward"] });
 
   await select(page, "PC_1.jpg");
   await button(page, "Save to gallery").click();
@@ -160,4 +161,47 @@ test("offline, the cached grid shows under the banner and is read-only", async (
   for (const action of ["Delete from computer", "Remove from phone", "Save to gallery"]) {
     await expect(button(page, action)).toBeDisabled();
   }
+});
+
+test("far down a long library, the place survives a new photo, another density and the viewer", async ({
+  page,
+  app,
+  phone,
+}) => {
+  const jpeg = await drawPhoto(1, new Date(2024, 4, 17), 64);
+  for (let number = 1000; number < 1400; number++) {
+    await app.putInLibrary(`Photos/OLD_${number}.jpg`, Buffer.concat([jpeg, Buffer.from(String(number))]));
+  }
+  await app.openPaired();
+  await expect(page.getByText("400 items")).toBeVisible();
+  // Two points, since one may fall between rows.
+  const topName = () =>
+    page.evaluate(() =>
+      [70, 80]
+        .map((y) => document.elementFromPoint(20, y)?.closest("[data-testid=tile]")?.ariaLabel.split(",")[0])
+        .find(Boolean),
+    );
+
+  await page.getByTestId("photo-grid").evaluate((grid) => grid.scrollTo({ y: 12_000, animated: false }));
+  await expect.poll(topName).toMatch(/^OLD_/);
+  const name = await topName();
+  expect(await page.getByTestId("tile").count()).toBeLessThan(80);
+
+  const shot = await phone.camera.takePhoto();
+  await expect(page.getByText("401 items")).toBeVisible();
+  await expect.poll(topName).toBe(name);
+
+  await page.getByTestId("density").click();
+  await expect(page.getByTestId("density")).toHaveAccessibleName("Grid size: dense");
+  await expect(tile(page, name)).toBeInViewport();
+  await tile(page, name).click();
+  await expect(button(page.getByTestId("thumbnail-strip"), name)).toBeInViewport();
+  expect(await page.getByTestId("tile").count()).toBeLessThan(200);
+
+  // The grid comes back to where the viewer was left.
+  const strip = page.getByTestId("thumbnail-strip");
+  await strip.evaluate((list) => list.scrollTo({ x: 0, animated: false }));
+  await button(strip, shot.name).click();
+  await page.getByTestId("viewer-close").click();
+  await expect(tile(page, shot.name)).toBeInViewport();
 });

@@ -1,19 +1,18 @@
+import "./covered-grid.css";
 import type { MediaDay } from "@homeward/engine";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useScrollToTop } from "expo-router";
-import { memo, type ReactElement, useMemo, useRef, useState } from "react";
+import { useIsFocused, useScrollToTop } from "expo-router";
+import { memo, type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { DayHeading } from "./day-heading";
 import { COLUMNS, type GridRow, gridRows, rowIndexOf } from "./grid-rows";
+import { lastViewed } from "./last-viewed";
 import { Tile } from "./tile";
-
-const NEAR_TOP = 120;
 
 interface PhotoGridProps {
   days: MediaDay[];
   columns: number;
   header: ReactElement;
-  empty: ReactElement;
   /** Room under the last row, for what floats over the grid. */
   bottomInset: number;
 }
@@ -28,39 +27,46 @@ function Rows({
   days,
   columns,
   header,
-  empty,
   bottomInset,
   topItem,
 }: PhotoGridProps & { topItem: { current: number } }) {
   const rows = useMemo(() => gridRows(days, columns), [days, columns]);
   const [firstRow] = useState(() => rowIndexOf(rows, topItem.current));
-  const [nearTop, setNearTop] = useState(firstRow === 0);
   const list = useRef<FlashListRef<GridRow>>(null);
   useScrollToTop(list);
+
+  const focused = useIsFocused();
+  const comeBack = useEffectEvent(() => {
+    const viewed = lastViewed.getState().index;
+    lastViewed.setState({ index: null });
+    if (viewed === null || !list.current) return;
+    const index = rowIndexOf(rows, viewed);
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (index < startIndex || index > endIndex) void list.current.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    if (focused) comeBack();
+  }, [focused]);
+
+  function renderRow({ item: row }: { item: GridRow }) {
+    if (row.kind === "header") return header;
+    if (row.kind === "day") return <DayHeading day={row.day} />;
+    return <TileRow offset={row.offset} count={row.count} columns={columns} />;
+  }
 
   return (
     <FlashList
       ref={list}
+      nativeID="photo-grid"
       testID="photo-grid"
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      renderItem={({ item: row }) =>
-        row.kind === "day" ? (
-          <DayHeading day={row.day} />
-        ) : (
-          <TileRow offset={row.offset} count={row.count} columns={columns} />
-        )
-      }
+      renderItem={renderRow}
       initialScrollIndex={firstRow || undefined}
-      // At the top, new photos should come into view. Further down they must not move what is being looked at.
-      maintainVisibleContentPosition={{ disabled: nearTop }}
-      onScroll={({ nativeEvent }) => {
-        setNearTop(nativeEvent.contentOffset.y < NEAR_TOP);
+      onScroll={() => {
         topItem.current = rows[list.current?.getFirstVisibleIndex() ?? 0]?.offset ?? 0;
       }}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />
   );

@@ -42,17 +42,21 @@ export function PhotosScreen() {
     <View className="gap-2 px-5 pt-1">
       {away ? <OfflineBanner /> : <BackupStatusCard />}
       {error ? <ErrorState error={error} onRetry={refresh} /> : null}
+      {days?.length === 0 && (
+        <EmptyState
+          testID="photos-empty"
+          className="mt-2"
+          icon={Images}
+          title={t("empty.title")}
+          body={t("empty.body")}
+          action={{
+            label: t("empty.action"),
+            variant: "secondary",
+            onPress: () => router.navigate("/albums"),
+          }}
+        />
+      )}
     </View>
-  );
-  const empty = (
-    <EmptyState
-      testID="photos-empty"
-      className="mx-5 mt-4"
-      icon={Images}
-      title={t("empty.title")}
-      body={t("empty.body")}
-      action={{ label: t("empty.action"), variant: "secondary", onPress: () => router.navigate("/albums") }}
-    />
   );
 
   return (
@@ -67,7 +71,6 @@ export function PhotosScreen() {
           days={days}
           columns={COLUMNS[gridDensity]}
           header={status}
-          empty={empty}
           bottomInset={selecting ? sheetHeight + SHEET_HANDLE : 16}
         />
       ) : (

@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
+import { lastViewed } from "@/components/photos/last-viewed";
 import { indexOfItem, itemAt } from "@/components/photos/timeline";
 import { useTimeline, useTimelineItem } from "@/components/photos/use-timeline";
 import { clamp } from "./zoom";
@@ -17,6 +18,7 @@ export function useViewerPosition(startIndex: number) {
   const index = followed ?? clamp(place.index, 0, Math.max(0, timeline.total - 1));
   const item = useTimelineItem(index);
   if (item && (item.id !== place.id || index !== place.index)) setPlace({ ...place, index, id: item.id });
+  useEffect(() => lastViewed.setState({ index }), [index]);
 
   return {
     item,
