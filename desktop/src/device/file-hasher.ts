@@ -2,6 +2,7 @@ import { readFileSync, statSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { cancelled, type Digest, onAbort, throwIfAborted } from "@homeward/engine";
 import { HomewardError, sha256Hex } from "@homeward/protocol";
+import pLimit from "p-limit";
 import { workerHashing } from "../library/hashing/worker-hashing";
 import { nodeCrypto } from "../node-crypto";
 
@@ -10,10 +11,12 @@ const INLINE_BYTES = 128 * 1024;
 /** From this size a file gets a thread of its own: it holds up no other file, and it can be stopped. */
 const OWN_THREAD_BYTES = 64 * 1024 * 1024;
 
-const SHARED_THREADS = Math.min(2, availableParallelism());
+/** For each of the two sizes. More would only make a hard disk seek, and the first upload start later. */
+const THREADS = Math.min(2, availableParallelism());
 
 export function fileHasher() {
-  const shared = workerHashing(SHARED_THREADS);
+  const shared = workerHashing(THREADS);
+  const largeInTurn = pLimit(THREADS);
 
   async function inThread(path: string, size: number, signal?: AbortSignal): Promise<string> {
     const own = size >= OWN_THREAD_BYTES ? workerHashing(1) : undefined;
@@ -21,7 +24,10 @@ export function fileHasher() {
     try {
       return await new Promise<string>((resolve, reject) => {
         stopListening = onAbort(signal, () => reject(cancelled()));
-        (own ?? shared).ofFile(path).then(resolve, reject);
+        const hashing = own
+          ? largeInTurn(() => (signal?.aborted ? Promise.reject(cancelled()) : own.ofFile(path)))
+          : shared.ofFile(path);
+        hashing.then(resolve, reject);
       });
     } finally {
       stopListening();
