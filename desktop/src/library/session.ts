@@ -6,6 +6,7 @@ import { type ContentNews, factsText } from "./catalog/change";
 import { Deletions } from "./content/deletions";
 import type { Core } from "./core";
 import { isCorruptIndex } from "./drive/failures";
+import { flushWhatIsOwed } from "./drive/owed-flushes";
 import { Volume } from "./drive/volume";
 import { Guard } from "./folders/guard";
 import { Scanner } from "./follow/scanner";
@@ -90,6 +91,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   }
 
   try {
+    await flushWhatIsOwed(volume);
     await volume.prepare();
     const catalog = await openCatalog(volume, options, options.discardIndex);
     undo.push(() => catalog.close());

@@ -96,6 +96,20 @@ describe("deleted content", () => {
     expect(await phone.states("a", "b")).toEqual(["deleted", "absent"]);
   });
 
+  it("is forgotten on a full disk too, and for good once there is room", async () => {
+    const { phone, disk, library, restart } = await memoryLibrary({ watch: false });
+    await phone.call("deleteEntry", { path: (await phone.backUp("a", "a.jpg")).path });
+    disk.put("back.jpg", Buffer.from("a"));
+    disk.capacity = 0;
+    await library.rescan();
+    disk.erase("back.jpg");
+    expect(await phone.states("a")).toEqual(["absent"]);
+    disk.capacity = 2 ** 40;
+    await library.rescan();
+    await restart();
+    expect(await phone.states("a")).toEqual(["absent"]);
+  });
+
   it.each(["restored", "uploaded", "copied in by hand"])("is forgotten once it is %s", async (how) => {
     const { phone, disk, clock } = await memoryLibrary();
     await phone.put("a", "", "a.jpg");

@@ -52,6 +52,7 @@ const WHOLE = [...OLD, "still", "motion", "note", "film", "newer"];
 /** How each blow is struck, and how the companion gets going again. */
 const BLOWS = {
   "a kill": (disk) => disk.kill(),
+  "a kill, with a power cut in the next run,": (disk) => disk.kill(),
   "a power cut": (disk) => disk.losePower("nothing"),
   "a power cut that spares names": (disk) => disk.losePower("names"),
   "an unplugging": (disk) => disk.unplug(),
@@ -89,6 +90,14 @@ async function strikeAt(step, blow, action, sabotage?) {
   await clock.advance();
   expect(disk.plugIn()).toEqual([]);
   if (blow.includes("kill") || blow.includes("power")) await world.restart();
+  if (blow.includes("next run")) {
+    // New files make that run flush the folders that things were leaving.
+    await phone.batch([
+      ["note", toFolder(MONTH, "x")],
+      ["note", toFolder("", "x")],
+    ]);
+    await world.restart(() => disk.losePower());
+  }
   world.errors.length = 0;
 
   await checkPromise?.(world);
@@ -138,5 +147,21 @@ describe("the same test fails", () => {
     await expect(strikeAtEveryStep("a power cut", action, without(flush))).rejects.toMatchObject({
       name: "AssertionError",
     });
+  });
+
+  it("without the note of the flushes that a killed run owes", async () => {
+    const loseNote = ({ disk }) => {
+      const kill = disk.kill.bind(disk);
+      disk.kill = () => {
+        kill();
+        disk.erase(".homeward/last-move.json");
+      };
+    };
+    const striking = strikeAtEveryStep(
+      "a kill, with a power cut in the next run,",
+      "trashing an asset",
+      loseNote,
+    );
+    await expect(striking).rejects.toMatchObject({ name: "AssertionError" });
   });
 });

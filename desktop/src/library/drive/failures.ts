@@ -12,6 +12,10 @@ export function isCorruptIndex(error: unknown): boolean {
   return /^SQLITE_(CORRUPT|NOTADB)/.test(systemCode(error));
 }
 
+export function isDiskFull(error: unknown): boolean {
+  return ["ENOSPC", "EDQUOT", "SQLITE_FULL"].includes(systemCode(error));
+}
+
 export function driveMissing(): HomewardError {
   return new HomewardError(
     "drive_missing",
@@ -36,7 +40,7 @@ export function asRefusal(error: unknown): HomewardError {
   if (error instanceof HomewardError) return error;
   if (isStale(error)) return notFound();
   const code = systemCode(error);
-  if (["ENOSPC", "EDQUOT", "SQLITE_FULL"].includes(code)) return diskFull();
+  if (isDiskFull(error)) return diskFull();
   if (code === "EEXIST") return new HomewardError("name_taken", "That name is already in use there.");
   if (code === "EFBIG")
     return new HomewardError("too_large", "The library's drive cannot hold a file this large.");

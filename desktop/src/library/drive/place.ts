@@ -1,4 +1,5 @@
 import { dirname } from "node:path";
+import { noteFlushesOwed } from "./owed-flushes";
 import type { Volume } from "./volume";
 
 /** Absolute paths. The content of `from` is already flushed. */
@@ -14,19 +15,28 @@ export interface Move {
 export async function placeDurably<M extends Move>(volume: Volume, moves: M[]): Promise<Map<M, unknown>> {
   const { disk } = volume;
   const failures = new Map<M, unknown>();
+  const waitingRooms = [volume.hidden("drafts"), volume.hidden("staging")];
+  const targets = [...new Set(moves.map(({ to }) => dirname(to)))];
+  const left = [...new Set(moves.map(({ from }) => dirname(from)))].filter(
+    (folder) => !waitingRooms.includes(folder),
+  );
+  const sources = left.filter((folder) => !targets.includes(folder));
+  // A new file that a killed run leaves unflushed is flushed by the scan that finds it. A move needs its order kept.
+  if (left.length > 0) await noteFlushesOwed(volume, [...targets, ...sources]);
   await Promise.all(
     moves.map((move) => disk.move(move.from, move.to).catch((error) => failures.set(move, error))),
   );
 
   const moved = moves.filter((move) => !failures.has(move));
-  const targets = new Set(moved.map(({ to }) => dirname(to)));
-  const needNoFlush = [volume.hidden("drafts"), volume.hidden("staging")];
-  const sources = [...new Set(moved.map(({ from }) => dirname(from)))].filter(
-    (folder) => !targets.has(folder) && !needNoFlush.includes(folder),
-  );
+  const flush = (folders: string[], end: keyof Move) =>
+    Promise.all(
+      folders
+        .filter((folder) => moved.some((move) => dirname(move[end]) === folder))
+        .map((folder) => disk.flushFolder(folder)),
+    );
   // The new name first: a power cut between the two then leaves both names rather than neither.
-  await Promise.all([...targets].map((folder) => disk.flushFolder(folder)));
-  await Promise.all(sources.map((folder) => disk.flushFolder(folder)));
+  await flush(targets, "to");
+  await flush(sources, "from");
   return failures;
 }
 

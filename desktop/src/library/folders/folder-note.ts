@@ -52,6 +52,8 @@ export async function refreshNote({ volume, catalog }: Core, folder: FolderEntry
   // A note that seems absent because its folder or drive is gone must not lift the lock.
   await volume.assertReal(path);
   if (!matchesNote(folder, note)) {
+    // A killed run may have left it unflushed.
+    await volume.disk.flushFolder(volume.absolute(path));
     await volume.assertPresent();
     catalog.change((change) => change.putFolder(path, folder, note));
   }

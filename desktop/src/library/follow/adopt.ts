@@ -77,6 +77,6 @@ export async function adoptFiles(core: Core, files: Found[]): Promise<void> {
     catalog.change((change) => {
       for (const { path, content } of fresh) change.putFile(path, content);
     });
-    await deletions.forget(fresh.map(({ content }) => content.sha256));
+    await deletions.forgetHeld(fresh.map(({ content }) => content.sha256));
   });
 }

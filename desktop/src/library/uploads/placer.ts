@@ -81,7 +81,7 @@ export class Placer {
       catalog.change((change) => {
         for (const { job, spot } of placed) change.putFile(pathOf(spot), job.content);
       });
-      await deletions.forget(placed.map(({ job }) => job.upload.sha256));
+      await deletions.forgetHeld(placed.map(({ job }) => job.upload.sha256));
     }
     for (const { job, spot } of placed) job.resolve(placementAt(core, job.caller, "stored", spot));
     for (const deviceId of new Set(placed.map(({ job }) => job.caller.deviceId))) this.onStored(deviceId);
