@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { useStore } from "zustand";
 import { Pill } from "@/components/ui";
-import { useEngine } from "@/hooks/use-engine";
+import { useEngine, useSettings } from "@/hooks/use-engine";
 import type { BackupSummary } from "./describe-backup";
 import { useBackupSummary } from "./use-backup-summary";
 
@@ -15,10 +15,16 @@ export function StatusPill() {
   const { transfers } = useEngine();
   const unfinished = useStore(transfers.state, (state) => state.unfinished);
   const failed = useStore(transfers.state, (state) => state.failed);
+  const { paused } = useSettings();
+  const backup = useBackupSummary();
 
-  let { kind, word, tone } = useBackupSummary();
-  if (AT_REST.has(kind) && unfinished > 0) [word, tone] = [t("pill.left", { count: unfinished }), "accent"];
-  else if (AT_REST.has(kind) && failed > 0) [word, tone] = [t("pill.failed", { count: failed }), "danger"];
+  function reading(): Pick<BackupSummary, "word" | "tone"> {
+    if (!AT_REST.has(backup.kind)) return backup;
+    if (paused) return { word: t("pill.paused"), tone: "warning" };
+    if (unfinished > 0) return { word: t("pill.left", { count: unfinished }), tone: "accent" };
+    return failed > 0 ? { word: t("pill.failed", { count: failed }), tone: "danger" } : backup;
+  }
+  const { word, tone } = reading();
 
   return (
     <Pressable
