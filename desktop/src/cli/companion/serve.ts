@@ -5,6 +5,7 @@ import { adminClient } from "../../admin/client";
 import { startCompanion } from "../../companion";
 import { systemAutostart } from "../../companion/autostart";
 import { claimCompanion } from "../../companion/claim";
+import { shrinkWhenIdle } from "../../companion/idle-memory";
 import { openLog } from "../../companion/log";
 import { privateFolder } from "../../home";
 import { report, warn } from "../output";
@@ -49,6 +50,8 @@ export async function serve(options: ServeOptions): Promise<void> {
   process.on("uncaughtExceptionMonitor", (err) => log.fatal({ err }));
   // Such as mDNS failing to send as the network goes away: no reason to end a backup.
   process.on("unhandledRejection", (err) => log.error({ err }));
+
+  shrinkWhenIdle((err) => log.warn({ err }));
 
   const { host, port = DEFAULT_PORT } = options;
   let tellAddresses: ((addresses: string[]) => void) | undefined;
