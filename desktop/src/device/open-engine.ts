@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { createEngine, type Engine, type Notifier, type PhotoLibrary, systemClock } from "@homeward/engine";
 import { HomewardError } from "@homeward/protocol";
+import { discard } from "../discard";
 import { privateFolder } from "../home";
 import { nodeCrypto } from "../node-crypto";
 import { computerName } from "../this-computer";
@@ -69,6 +70,7 @@ export async function withNodeEngine<T>(
         browser: mdnsBrowser,
         photos,
         notifier: noNotices,
+        discard,
         report,
       },
       { mirrorsMedia: false, hashers: HASHERS },

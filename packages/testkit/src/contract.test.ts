@@ -58,7 +58,7 @@ describe.each(Object.entries(SUBJECTS))("%s", (_, start) => {
 
   const connect = (given?) =>
     createServerClient({
-      transport: subject.transport,
+      ports: subject,
       peer: { ...subject.endpoint, fingerprint: identity.fingerprint },
       lane: "bulk",
       signal: new AbortController().signal,

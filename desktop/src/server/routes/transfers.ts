@@ -10,6 +10,7 @@ import {
   Upload,
 } from "@homeward/protocol";
 import { z } from "zod";
+import { discard } from "../../discard";
 import type { DeviceApi } from "../../library";
 import { readBody } from "../body";
 import type { PairedApp, PairedContext } from "../context";
@@ -23,6 +24,13 @@ const ChunkAddress = z.object({
     .regex(/^\d{1,15}$/, "expected a chunk number")
     .transform(Number),
 });
+
+/** Frees what was sealed at once, and the reply once it has left. */
+function sealedReply(c: PairedContext, sealed: Uint8Array, plain: Uint8Array[]): Response {
+  plain.forEach(discard);
+  c.env?.outgoing?.once("finish", () => discard(sealed));
+  return binaryReply(sealed);
+}
 
 /** Chunks and batches, in both directions. */
 export function mountTransferRoutes(app: PairedApp, device: DeviceApi): void {
@@ -47,30 +55,44 @@ export function mountTransferRoutes(app: PairedApp, device: DeviceApi): void {
   mountBinary(app, "putChunk", async (c) => {
     const { id, index } = parse(ChunkAddress, c.req.param());
     return displacing(c, async () => {
-      const bytes = await c.var.sealer.open(index, await readBody(c, MAX_SEALED_CHUNK_BYTES));
+      const sealed = await readBody(c, MAX_SEALED_CHUNK_BYTES);
+      const bytes = await c.var.sealer.open(index, sealed);
+      discard(sealed);
       await device.putChunk(c.var.caller, id, index, bytes);
+      discard(bytes);
       return jsonReply({});
     });
   });
 
   mountBinary(app, "getChunk", async (c) => {
     const { id, index } = parse(ChunkAddress, c.req.param());
-    return leaving.run(c, async () =>
-      binaryReply(await c.var.sealer.seal(index, await device.getChunk(c.var.caller, id, index))),
-    );
+    return leaving.run(c, async () => {
+      const bytes = await device.getChunk(c.var.caller, id, index);
+      return sealedReply(c, await c.var.sealer.seal(index, bytes), [bytes]);
+    });
   });
 
   mountBinary(app, "uploadBatch", async (c) =>
     arriving.run(c, async () => {
-      const files = await openFrame(c.var.sealer, Upload, await readBody(c, MAX_SEALED_FRAME_BYTES));
-      return jsonReply({ results: await device.uploadBatch(c.var.caller, files) });
+      const sealed = await readBody(c, MAX_SEALED_FRAME_BYTES);
+      const files = await openFrame(c.var.sealer, Upload, sealed);
+      discard(sealed);
+      const results = await device.uploadBatch(c.var.caller, files);
+      // The files are views into one frame.
+      if (files[0]) discard(files[0].bytes);
+      return jsonReply({ results });
     }),
   );
 
   mountBinary(app, "downloadBatch", async (c) => {
     const { files } = await readInput(c, DownloadBatch);
-    return leaving.run(c, async () =>
-      binaryReply(await sealFrame(c.var.sealer, await device.downloadBatch(c.var.caller, files))),
-    );
+    return leaving.run(c, async () => {
+      const items = await device.downloadBatch(c.var.caller, files);
+      return sealedReply(
+        c,
+        await sealFrame(c.var.sealer, items),
+        items.map(({ bytes }) => bytes),
+      );
+    });
   });
 }

@@ -123,6 +123,7 @@ export async function hashAssets(runtime: Runtime, hooks: HashingHooks): Promise
     if (page.length === 0) return;
     hooks.began();
     await produceAndSave(page, options.hashers ?? 1, {
+      clock: ports.clock,
       produce,
       shouldStop,
       save: (results) => save(runtime, results).then(hooks.saved),

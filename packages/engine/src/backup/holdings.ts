@@ -8,6 +8,8 @@ import { indexed } from "../database/core-schema";
 import { isChunked } from "../transfers/jobs";
 
 const POSITION = "holdings.position";
+/** How long "absent" is believed without asking again. Another phone may send the same photo meanwhile. */
+const FRESH_MS = 10_000;
 
 /** How far into the computer's record of changes this device has read. */
 interface Position {
@@ -23,6 +25,8 @@ export class Holdings {
   onChange = () => {};
   /** Rises whenever knowledge is voided. An answer that was asked for before then may be stale. */
   private voidings = 0;
+  /** When each was found absent, oldest first. */
+  private readonly justAbsent = new Map<string, number>();
 
   constructor(
     private readonly runtime: Runtime,
@@ -62,10 +66,25 @@ export class Holdings {
       const record = this.expectAnswers();
       const { states } = await client.call("lookUp", { hashes }, { signal });
       await record(hashes.map((sha256, index) => [sha256, states[index] ?? "absent"]));
+      this.noteAbsent(hashes.filter((_, index) => states[index] === "absent"));
       // Hashing left the system's copy of a large part in place for an upload, which is not needed after all.
       const unneeded = unknown.filter((part, index) => isChunked(part) && states[index] !== "absent");
       for (const { assetId, key } of unneeded) await this.runtime.ports.photos.releasePart(assetId, key);
     }
+  }
+
+  wasJustAbsent(sha256: string): boolean {
+    const age = this.runtime.ports.clock.now() - (this.justAbsent.get(sha256) ?? -Infinity);
+    return this.justAbsent.delete(sha256) && Math.abs(age) < FRESH_MS;
+  }
+
+  private noteAbsent(hashes: string[]): void {
+    const now = this.runtime.ports.clock.now();
+    for (const [sha256, at] of this.justAbsent) {
+      if (now - at < FRESH_MS) break;
+      this.justAbsent.delete(sha256);
+    }
+    for (const sha256 of hashes) this.justAbsent.set(sha256, now);
   }
 
   private changed(): void {

@@ -45,6 +45,7 @@ export function photoOrigin(runtime: Runtime, holdings: Holdings, queue: BackupQ
       const { assetId, version } = specOf(job);
       if ((await ports.photos.parts(assetId))?.version !== version) throw sourceChanged(job);
     },
+    wasJustAbsent: (job) => holdings.wasJustAbsent(job.sha256),
     // Noted before sending, so that a run killed between the computer's storing and its reply is still counted.
     async sending(jobs) {
       const ids = among(jobs.map((job) => specOf(job).assetId));

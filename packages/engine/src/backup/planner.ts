@@ -123,6 +123,7 @@ export async function queueMissing(
     if (wanted.length === 0) return backlog;
     const distinct = [...new Map(wanted.reverse().map((part) => [part.sha256, part])).values()].reverse();
     await produceAndSave(distinct, FACTS_AT_ONCE, {
+      clock: runtime.ports.clock,
       produce: (part) => jobFor(runtime, part),
       save: queue.add,
       shouldStop: () => signal.aborted,

@@ -2,7 +2,7 @@ import { type ErrorCode, HomewardError } from "@homeward/protocol";
 import { sql } from "kysely";
 import type { Runtime } from "../base";
 import { indexed } from "../database/core-schema";
-import { Alarm, coalesce } from "../lib/async";
+import { Alarm, coalesce, sleep } from "../lib/async";
 import type { PhotoAccess } from "../ports";
 import type { BackupQueue } from "../transfers/queue";
 import type { Connection } from "../trust/connection";
@@ -15,6 +15,8 @@ import { CONFIGURED, listAlbums, scanAlbums } from "./scanner";
 /** Change events come in bursts. */
 const SETTLE_MS = 300;
 const RESCAN_MS = 15 * 60_000;
+const PLENTY_OF_JOBS = 32;
+const REST_MS = 50;
 const REPLAN_AFTER_ERROR_MS = 5000;
 
 /** Scans, hashes, asks and queues, whenever backup is wanted and something has changed. */
@@ -149,6 +151,9 @@ export class BackupWorker {
   }
 
   private readonly plan = coalesce(async () => {
+    const { clock } = this.runtime.ports;
+    // Planning reads the whole backlog, so while the queue has plenty to send it takes its time.
+    if (this.backlog.ready > PLENTY_OF_JOBS) await sleep(clock, REST_MS, this.shift.signal);
     const { signal } = this.shift;
     const client = this.connection.clientNow("browse");
     try {

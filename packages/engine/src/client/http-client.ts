@@ -23,7 +23,7 @@ import {
 } from "@homeward/protocol";
 import axios from "axios";
 import { cancelled, onAbort } from "../lib/abort";
-import type { Endpoint, Transport, TransportRequest, TransportResponse } from "../ports";
+import type { Endpoint, Ports, TransportRequest, TransportResponse } from "../ports";
 import type { CallOptions, ServerClient } from "./server-client";
 
 const ROUTES: Record<RouteName, JsonRoute> = { ...OPEN_ROUTES, ...JSON_ROUTES };
@@ -34,7 +34,7 @@ const IDLE_TIMEOUT_MS = { browse: 10_000, bulk: 60_000 };
 const WORK_BYTES_PER_MS = 5000;
 
 export interface ClientOptions {
-  transport: Transport;
+  ports: Pick<Ports, "transport" | "discard">;
   peer: Endpoint & { fingerprint: string };
   lane: TransportRequest["lane"];
   /** Ends every request of this client. */
@@ -69,7 +69,7 @@ function oneEach<T>(answers: T[], asked: unknown[]): T[] {
 }
 
 export function createServerClient({
-  transport,
+  ports,
   peer,
   lane,
   signal,
@@ -81,7 +81,7 @@ export function createServerClient({
     transformRequest: [],
     transformResponse: [],
     async adapter(config) {
-      const { status, body } = await transport.request({
+      const { status, body } = await ports.transport.request({
         host: peer.host,
         port: peer.port,
         fingerprint: peer.fingerprint,
@@ -123,6 +123,7 @@ export function createServerClient({
       });
       const response = { status, body: data };
       if (!(given.accepted ?? [200]).includes(status)) throw errorOf(response);
+      if (given.sealed) ports.discard?.(given.sealed);
       return response;
     } catch (thrown) {
       if (given.signal?.aborted) throw cancelled();
@@ -160,7 +161,9 @@ export function createServerClient({
     },
     async getChunk(id, index, options) {
       const { body } = await exchange(BINARY_ROUTES.getChunk, { ...options, params: { id, index } });
-      return sealer().open(index, body);
+      return sealer()
+        .open(index, body)
+        .finally(() => ports.discard?.(body));
     },
     async uploadBatch(files, options) {
       const sealed = await sealFrame(sealer(), files);
@@ -169,7 +172,9 @@ export function createServerClient({
     },
     async downloadBatch(files, options) {
       const { body } = await exchange(BINARY_ROUTES.downloadBatch, { ...options, json: { files } });
-      return oneEach(await openFrame(sealer(), DownloadMeta, body, "bad_reply"), files);
+      const items = await openFrame(sealer(), DownloadMeta, body, "bad_reply");
+      ports.discard?.(body);
+      return oneEach(items, files);
     },
     async thumbnails(hashes, size, options) {
       const { body } = await exchange(BINARY_ROUTES.thumbnails, { ...options, json: { hashes, size } });

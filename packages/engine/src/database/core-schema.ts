@@ -50,8 +50,8 @@ export const CORE_SCHEMA = [
     error TEXT, errorMessage TEXT, attempts INTEGER NOT NULL, retryAt INTEGER, outcome TEXT, settledAt INTEGER
   )`,
   "CREATE INDEX jobsByState ON jobs (state, settledAt)",
-  `CREATE INDEX jobsReady ON jobs (rank) WHERE ${CONDITIONS.ready}`,
-  `CREATE INDEX jobsToHash ON jobs (rank) WHERE ${CONDITIONS.awaitingHash}`,
+  `CREATE INDEX jobsReady ON jobs (state, retryAt, rank) WHERE ${CONDITIONS.ready}`,
+  `CREATE INDEX jobsToHash ON jobs (state, retryAt, sha256, rank) WHERE ${CONDITIONS.awaitingHash}`,
   "CREATE INDEX jobsToRetry ON jobs (retryAt) WHERE retryAt IS NOT NULL",
   "CREATE INDEX jobsByHash ON jobs (sha256)",
   "CREATE TABLE fileHashes (uri TEXT PRIMARY KEY, version TEXT NOT NULL, sha256 TEXT NOT NULL) WITHOUT ROWID",

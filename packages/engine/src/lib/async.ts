@@ -51,20 +51,35 @@ export async function forEachLimited<T>(
   if (errors.length > 0) throw errors[0];
 }
 
-/** As `forEachLimited`, saving results as they come: those that arrive during one save go in the next. */
+/** Results wait this long for others to be saved with, as a save costs more than a small file's hash. */
+const GATHER_MS = 25;
+
+interface Steps<T, Result> {
+  clock: Clock;
+  produce(item: T): Promise<Result>;
+  save(results: Result[]): Promise<void>;
+  shouldStop(): boolean;
+}
+
+/** As `forEachLimited`, saving the first result at once and the others in groups as they come. */
 export async function produceAndSave<T, Result>(
   items: readonly T[],
   limit: number,
-  steps: { produce(item: T): Promise<Result>; save(results: Result[]): Promise<void>; shouldStop(): boolean },
+  steps: Steps<T, Result>,
 ): Promise<void> {
   const unsaved: Result[] = [];
   const errors: unknown[] = [];
+  let savedAt = -Infinity;
   const save = coalesce(async () => {
+    gathering.clear();
+    savedAt = steps.clock.now();
     if (unsaved.length > 0) await steps.save(unsaved.splice(0)).catch((error) => errors.push(error));
   });
+  const gathering = new Alarm(steps.clock, save);
   const produce = async (item: T) => {
     unsaved.push(await steps.produce(item));
-    void save();
+    if (Math.abs(steps.clock.now() - savedAt) >= GATHER_MS) void save();
+    else gathering.ensure(GATHER_MS);
   };
   await forEachLimited(items, limit, produce, () => errors.length > 0 || steps.shouldStop()).finally(save);
   if (errors.length > 0) throw errors[0];

@@ -33,6 +33,8 @@ export interface Ports {
   browser: ServiceBrowser;
   photos: PhotoLibrary;
   notifier: Notifier;
+  /** Frees the buffer of a chunk that a port gave and nobody needs any more, where that beats the collector. */
+  discard?(bytes: Uint8Array): void;
   /** An error that no caller is waiting for. */
   report(error: unknown): void;
 }

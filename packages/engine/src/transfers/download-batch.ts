@@ -58,6 +58,8 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
         throw error;
       }
     });
+    // The files are views into one frame.
+    if (answers[0]) task.ports.discard?.(answers[0].bytes);
   });
   task.slot.release(true);
   return results;

@@ -37,6 +37,7 @@ export async function downloadLarge(task: Task, room: Room, job: ReadyJob): Prom
           const writing = writer.write(offset, bytes).catch(unwritable);
           hasher?.update(bytes);
           await writing;
+          task.ports.discard?.(bytes);
           claim.bytes = sizeBytes - offset - length;
           task.progress(job, offset + length, length);
         });

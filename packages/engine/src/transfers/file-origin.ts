@@ -38,6 +38,7 @@ export function fileOrigin({ db, ports: { files } }: Runtime): Origin {
       if (!info) throw missing(job);
       if (info.version !== hashed?.version) throw sourceChanged(job);
     },
+    wasJustAbsent: () => false,
     sending: async () => {},
     expectAnswers: () => async () => {},
     async startOver(job) {
@@ -97,6 +98,7 @@ export async function hashQueuedFiles(
     }
 
     await produceAndSave(jobs, options.hashers ?? 1, {
+      clock: ports.clock,
       shouldStop: () => signal.aborted,
       produce(job) {
         progress.begin(job, "hashing");

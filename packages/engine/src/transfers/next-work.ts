@@ -1,4 +1,5 @@
 import { CHUNK_BYTES, MAX_BATCH_FILES, MAX_FRAME_HEADER_BYTES } from "@homeward/protocol";
+import { sql } from "kysely";
 import type { Database } from "../core";
 import { among } from "../database/bulk";
 import { indexed } from "../database/core-schema";
@@ -8,6 +9,9 @@ import { isChunked, type ReadyJob } from "./jobs";
 const HEADER_BYTES_A_FILE = 400;
 /** A character takes at most this much as JSON. */
 const BYTES_A_CHARACTER = 6;
+
+/** Enough to fill a batch of photos. Smaller files take a further look. */
+const FIRST_LOOK = 8;
 
 export interface Exclusions {
   runningIds: string[];
@@ -30,32 +34,40 @@ function readyJobs(db: Database, { runningIds, uploadingHashes, downloadsOnly }:
     .orderBy("rank");
 }
 
-/** Null when no job is ready. */
-export async function nextRank(db: Database, exclusions: Exclusions): Promise<number | null> {
-  return (await readyJobs(db, exclusions).select("rank").limit(1).executeTakeFirst())?.rank ?? null;
-}
+/** Which of the next `limit` ready jobs go together: a large one alone, or small ones that fit one batch. */
+async function choose(db: Database, exclusions: Exclusions, limit: number): Promise<string[]> {
+  const candidates = await readyJobs(db, exclusions)
+    .select(["id", "direction", "purpose", "sizeBytes"])
+    .select(sql<number>`length(sourcePath) + length(destPath)`.as("characters"))
+    .limit(limit)
+    .execute();
+  const [first] = candidates;
+  if (!first || isChunked(first)) return first ? [first.id] : [];
 
-/** The first ready job: alone if it is large, or else with those that follow it and fit the same batch. */
-export async function nextWork(db: Database, exclusions: Exclusions): Promise<ReadyJob[]> {
-  const ready = readyJobs(db, exclusions).selectAll().$narrowType<{ sha256: string }>();
-  const first = await ready.limit(1).executeTakeFirst();
-  if (!first || isChunked(first)) return first ? [first] : [];
-
-  const likelyCount = Math.min(MAX_BATCH_FILES, Math.ceil((2 * CHUNK_BYTES) / (first.sizeBytes + 1)) + 6);
-  const batch: ReadyJob[] = [];
+  const ids: string[] = [];
   let contentRoom = CHUNK_BYTES;
   let headerRoom = MAX_FRAME_HEADER_BYTES;
-  const following = await ready.limit(likelyCount).execute();
-  for (const job of following) {
+  for (const job of candidates) {
     if (job.purpose !== first.purpose) break;
-    const headerBytes =
-      HEADER_BYTES_A_FILE + BYTES_A_CHARACTER * (job.destPath.length + job.sourcePath.length);
+    const headerBytes = HEADER_BYTES_A_FILE + BYTES_A_CHARACTER * job.characters;
     if (job.sizeBytes > contentRoom || headerBytes > headerRoom) continue;
-    batch.push(job);
+    ids.push(job.id);
     contentRoom -= job.sizeBytes;
     headerRoom -= headerBytes;
   }
-  const couldGrow =
-    batch.length === following.length && batch.length < likelyCount && contentRoom > CHUNK_BYTES / 2;
-  return couldGrow && first.direction === "up" && exclusions.fullBatchesOnly ? [] : batch;
+  if (ids.length < candidates.length || ids.length === MAX_BATCH_FILES) return ids;
+  if (ids.length === limit) return choose(db, exclusions, Math.min(MAX_BATCH_FILES, limit * 8));
+  const couldGrow = first.direction === "up" && contentRoom > CHUNK_BYTES / 2;
+  return couldGrow && exclusions.fullBatchesOnly ? [] : ids;
+}
+
+/** The jobs of the next batch or large file, in order. */
+export async function nextWork(db: Database, exclusions: Exclusions): Promise<ReadyJob[]> {
+  const ids = await choose(db, exclusions, FIRST_LOOK);
+  if (ids.length === 0) return [];
+  const jobs = await db.selectFrom("jobs").selectAll().where("id", "in", among(ids)).execute();
+  // The user may have paused or cancelled some since the first query.
+  return jobs
+    .filter((job): job is ReadyJob => job.state === "queued" && job.sha256 !== null)
+    .sort((a, b) => a.rank - b.rank);
 }

@@ -76,14 +76,14 @@ export async function createQueue(
     progress.refresh.soon();
     for (const listener of listeners) listener();
   }
-  runner.onWorkEnded = () => {
-    upkeep.afterWork();
+  runner.onWorkEnded = (allSucceeded) => {
+    upkeep.afterWork(allSucceeded);
     spawn(locks.releaseUnneeded());
     noteChange();
   };
 
-  function wake(rank?: number) {
-    runner.kickHashing();
+  function wake(rank = 0, needsHashing = true) {
+    if (needsHashing) runner.kickHashing();
     runner.kick(rank);
     noteChange();
   }
@@ -91,7 +91,7 @@ export async function createQueue(
   async function add(jobs: JobRow[]) {
     for (const group of inGroupsOf(INSERT_ROWS, jobs)) {
       await insertRows(db, "jobs", group, ASKED_AGAIN);
-      wake(group[0]?.rank);
+      wake(group[0]?.rank, group[0]?.sha256 === null);
     }
   }
 
@@ -104,6 +104,7 @@ export async function createQueue(
     const ids = new Set(jobs.map((job) => job.id));
     if (jobs.some((job) => job.sha256 === null)) runner.restartHashing();
     await runner.interrupt((job) => ids.has(job.id));
+    runner.kick();
   }
 
   async function abandon(jobs: JobRow[]) {

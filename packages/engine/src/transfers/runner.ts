@@ -9,9 +9,9 @@ import { downloadBatch } from "./download-batch";
 import { downloadLarge } from "./download-large";
 import { Room } from "./download-target";
 import { hashQueuedFiles } from "./file-origin";
-import { isChunked, type JobResult, type ReadyJob, UPLOAD } from "./jobs";
+import { isChunked, type JobResult, type ReadyJob } from "./jobs";
 import { holdsUpQueue, type Ledger } from "./ledger";
-import { type Exclusions, nextRank, nextWork } from "./next-work";
+import { type Exclusions, nextWork } from "./next-work";
 import type { Progress } from "./progress";
 import { type Slot, Slots } from "./slots";
 import type { Task } from "./task";
@@ -35,13 +35,14 @@ export class Runner {
   /** Set once the queue has held off many times in a row with nothing moving in between. */
   readonly stall = createStore<{ cause: ErrorCode | null }>(() => ({ cause: null }));
   /** Called whenever jobs have ended. */
-  onWorkEnded = () => {};
+  onWorkEnded = (_allSucceeded: boolean) => {};
 
   private readonly slots: Slots;
   private readonly room: Room;
   private readonly underway = new Set<Underway>();
   private shift = new AbortController();
   private hashing = new AbortController();
+  /** The best that the next job can rank, by which it competes for a slot with large files under way. */
   private rank = Infinity;
   private holdOffs = 0;
   private obstacle: ErrorCode | null = null;
@@ -112,7 +113,7 @@ export class Runner {
       signal: hashing.signal,
       hashed: async (failures) => {
         await this.ledger.record(failures, () => 0);
-        if (failures.length > 0) this.onWorkEnded();
+        if (failures.length > 0) this.onWorkEnded(false);
         this.kick(0);
       },
     }).finally(stopListening);
@@ -141,15 +142,15 @@ export class Runner {
         await sleep(ports.clock, wait ?? LONGEST_HOLD_OFF_MS, signal);
         this.obstacle = null;
       }
-      const rank = await nextRank(db, this.exclusions());
-      if (rank === null) return;
-      this.rank = rank;
       const slot = await this.slots.acquire(() => this.rank);
       const { interruptions } = this;
+      this.rank = Infinity;
       const jobs = await nextWork(db, this.exclusions()).catch((error) => {
         slot.release();
         throw error;
       });
+      // What follows comes after these jobs, and so after their own chunks.
+      this.rank = Math.min(this.rank, (jobs[jobs.length - 1]?.rank ?? Infinity) + 1);
       const client = this.connection.clientNow("bulk");
       const stillWanted = !signal.aborted && !this.obstacle && interruptions === this.interruptions;
       if (jobs[0] && client && stillWanted) this.start(jobs[0], jobs, client, slot, signal);
@@ -181,6 +182,7 @@ export class Runner {
     };
     for (const job of jobs) this.progress.begin(job, "moving");
 
+    let allSucceeded = false;
     const ended = this.perform(task, first, jobs)
       .catch((thrown): JobResult[] => {
         const error = HomewardError.from(thrown);
@@ -188,6 +190,7 @@ export class Runner {
       })
       .then((results) => {
         slot.release();
+        allSucceeded = results.every((result) => "outcome" in result);
         for (const result of results) {
           if (!("error" in result)) this.noteProgress();
           else if (holdsUpQueue(result.error) && !stopper.signal.aborted) this.obstacle = result.error.code;
@@ -203,9 +206,10 @@ export class Runner {
         stopListening();
         this.underway.delete(work);
         for (const job of jobs) this.progress.end(job);
-        if (first.purpose === UPLOAD) this.kickHashing();
-        this.kick();
-        this.onWorkEnded();
+        if (!allSucceeded) this.kickHashing();
+        // Jobs that stay queued keep their place.
+        this.kick(allSucceeded ? Infinity : first.rank);
+        this.onWorkEnded(allSucceeded);
       });
     const work = { jobs, ended, stop: () => stopper.abort() };
     this.underway.add(work);

@@ -29,6 +29,8 @@ export interface Origin {
   target(job: ReadyJob): UploadTarget;
   /** Called once the bytes have been read. Rejects with `source_changed` unless they are those that were hashed. */
   assertUnchanged(job: ReadyJob): Promise<void>;
+  /** Whether the computer said a moment ago that it lacks this content. True once at most. */
+  wasJustAbsent(job: ReadyJob): boolean;
   /** Bytes of these jobs are about to be sent. */
   sending(jobs: ReadyJob[]): Promise<void>;
   /** Called before the computer is asked; the function that it gives is told the answers. */

@@ -37,7 +37,7 @@ export function startUpkeep(runtime: Runtime, connection: Connection, runner: Ru
   function resume() {
     runtime.changed("transfers");
     runner.kickHashing();
-    runner.kick();
+    runner.kick(0);
   }
 
   async function admitWhatFits(freeBytes: number) {
@@ -87,8 +87,8 @@ export function startUpkeep(runtime: Runtime, connection: Connection, runner: Ru
 
   return {
     freeStaging,
-    afterWork() {
-      activity.work(requeueDue());
+    afterWork(allSucceeded: boolean) {
+      if (!allSucceeded) activity.work(requeueDue());
       trimHistory.soon();
     },
   };

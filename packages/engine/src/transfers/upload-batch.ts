@@ -25,7 +25,9 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
   const toCopy: ReadyJob[] = [];
   const toSend: ReadyJob[] = [];
 
-  const { states } = await client.call("lookUp", { hashes: jobs.map((job) => job.sha256) }, { signal });
+  const needsAsking = jobs.filter((job) => !origin.wasJustAbsent(job)).length > 0;
+  const hashes = jobs.map((job) => job.sha256);
+  const states = needsAsking ? (await client.call("lookUp", { hashes }, { signal })).states : [];
   jobs.forEach((job, index) => {
     const state = states[index] ?? "absent";
     if (job.purpose === BACKUP && state !== "absent") results.push({ job, outcome: state, destPath: null });
@@ -67,6 +69,7 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
     await origin.sending(sent);
     const files = sent.flatMap((job) => loaded.get(job) ?? []);
     const answers = await withChunkRetries(() => client.uploadBatch(files, { signal }));
+    for (const { bytes } of files) task.ports.discard?.(bytes);
     sent.forEach((job, index) => {
       task.progress(job, job.sizeBytes, job.sizeBytes);
       results.push(resultOf(job, answers[index]));

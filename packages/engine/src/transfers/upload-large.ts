@@ -39,6 +39,7 @@ export async function uploadLarge(task: Task, origin: Origin, job: ReadyJob): Pr
       const bytes = await reader.read(offset, length).catch(unreadable);
       if (bytes.length !== length) throw sourceChanged(job);
       await withChunkRetries(() => client.putChunk(id, index, bytes, { signal }));
+      task.ports.discard?.(bytes);
       bytesDone += length;
       task.progress(job, bytesDone, length);
     });

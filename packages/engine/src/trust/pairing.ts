@@ -39,7 +39,7 @@ export async function beginPairing(
   }
 
   const peer = { host, port, fingerprint };
-  const client = createServerClient({ transport: ports.transport, peer, lane: "browse", signal: closing });
+  const client = createServerClient({ ports, peer, lane: "browse", signal: closing });
   const { name, os, protocol } = await client.call("hello", {});
   if (protocol !== PROTOCOL_VERSION) {
     const versions = `version ${protocol}, and this device version ${PROTOCOL_VERSION}`;

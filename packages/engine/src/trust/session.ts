@@ -47,7 +47,7 @@ export function openSession(
 
   const clientOn = (lane: Lane, watch?: ClientOptions["onError"]) =>
     createServerClient({
-      transport: ports.transport,
+      ports,
       peer,
       lane,
       signal: life.signal,
