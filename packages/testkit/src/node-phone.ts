@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { nodeFiles, nodeNetwork, nodeTransport, openSql } from "@homeward/desktop/device/index";
+import { discard } from "@homeward/desktop/discard";
 import { createEngine, type Ports, systemClock } from "@homeward/engine";
 import { createFakePorts } from "./fakes/ports";
 
@@ -17,6 +18,7 @@ export async function openNodePhone(folder: string) {
     transport,
     network: nodeNetwork,
     browser: { browse: () => () => {} },
+    discard,
     report: console.error,
   };
   const engine = await createEngine(ports);
