@@ -34,6 +34,7 @@ test("a transfer is paused, resumed, cancelled and retried", async ({ app, page,
   await press("Retry");
   await expect(visible(page, "backup-status")).toContainText("All backed up");
   expect(await app.libraryFiles()).toHaveLength(1);
+  await page.getByTestId("filter-done").click();
   await page.getByTestId("clear-finished").click();
   await expect(page.getByTestId("transfers-empty")).toBeVisible();
 });

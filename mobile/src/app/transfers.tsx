@@ -14,10 +14,9 @@ export default function Transfers() {
   const jobs = useGrowingList("transfers", ["jobs", filter], ({ transfers }, page) =>
     transfers.list(filter, page),
   );
-  const canClear = jobs.query.data?.some(({ state }) => state === "done") ?? false;
 
   return (
-    <Screen testID="transfers" scroll={false} header={<QueueHeader canClear={canClear} />}>
+    <Screen testID="transfers" scroll={false} header={<QueueHeader />}>
       <QueryList
         list={jobs}
         keyExtractor={({ id }) => id}
@@ -25,7 +24,7 @@ export default function Transfers() {
         header={
           <>
             <BackupStatusCard />
-            <QueueFilters filter={filter} onChange={setFilter} />
+            <QueueFilters filter={filter} onChange={setFilter} hasRows={Boolean(jobs.query.data?.length)} />
           </>
         }
         empty={

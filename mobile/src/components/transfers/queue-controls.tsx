@@ -14,7 +14,7 @@ import { attempt } from "@/stores/toast";
 
 const FILTERS: JobFilter[] = ["all", "unfinished", "failed", "done"];
 
-export function QueueHeader({ canClear }: { canClear: boolean }) {
+export function QueueHeader() {
   const { t } = useTranslation("transfers");
   const { transfers } = useEngine();
   const { paused } = useSettings();
@@ -25,28 +25,24 @@ export function QueueHeader({ canClear }: { canClear: boolean }) {
   ];
   return (
     <PageHeader title={t("title")} subtitle={pace.filter(Boolean).join(" · ")}>
-      <View className="flex-row gap-2">
-        {canClear && (
-          <IconButton
-            testID="clear-finished"
-            icon={ListX}
-            label={t("clearFinished")}
-            onPress={() => attempt(() => transfers.clearFinished())}
-          />
-        )}
-        <IconButton
-          testID={paused ? "resume-all" : "pause-all"}
-          icon={paused ? Play : Pause}
-          variant={paused ? "primary" : "secondary"}
-          label={t(paused ? "resumeAll" : "pauseAll")}
-          onPress={() => attempt(() => (paused ? transfers.resumeAll() : transfers.pauseAll()))}
-        />
-      </View>
+      <IconButton
+        testID={paused ? "resume-all" : "pause-all"}
+        icon={paused ? Play : Pause}
+        variant={paused ? "primary" : "secondary"}
+        label={t(paused ? "resumeAll" : "pauseAll")}
+        onPress={() => attempt(() => (paused ? transfers.resumeAll() : transfers.pauseAll()))}
+      />
     </PageHeader>
   );
 }
 
-export function QueueFilters({ filter, onChange }: { filter: JobFilter; onChange(filter: JobFilter): void }) {
+interface QueueFiltersProps {
+  filter: JobFilter;
+  onChange(filter: JobFilter): void;
+  hasRows: boolean;
+}
+
+export function QueueFilters({ filter, onChange, hasRows }: QueueFiltersProps) {
   const { t } = useTranslation("transfers");
   const { transfers } = useEngine();
   const { unfinished, failed, waitingFor } = useStore(transfers.state);
@@ -72,6 +68,15 @@ export function QueueFilters({ filter, onChange }: { filter: JobFilter; onChange
         <Text variant="secondary" tone="warning">
           {waiting}
         </Text>
+      )}
+      {filter === "done" && hasRows && (
+        <Button
+          testID="clear-finished"
+          variant="secondary"
+          icon={ListX}
+          label={t("clearFinished")}
+          onPress={() => attempt(() => transfers.clearFinished())}
+        />
       )}
       {filter === "failed" && failed > 1 && backup.action !== "retry" && (
         <Button

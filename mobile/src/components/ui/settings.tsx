@@ -75,16 +75,18 @@ export function SettingsRow({
     <>
       {icon && <IconTile icon={icon} tone={destructive ? "danger" : "accent"} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" tone={destructive ? "danger" : "default"}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="label" className="shrink" tone={destructive ? "danger" : "default"}>
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="secondary" tabular className="shrink">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {hint ? <Text variant="meta">{hint}</Text> : null}
       </View>
-      {value ? (
-        <Text variant="secondary" tabular className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing === undefined ? onPress && <Icon as={ChevronRight} size={16} tone="muted" /> : trailing}
     </>
   );
