@@ -200,7 +200,7 @@ test("far down a long library, the place survives a new photo, another density a
 
   // The grid comes back to where the viewer was left.
   const strip = page.getByTestId("thumbnail-strip");
-  await strip.evaluate((list) => list.scrollTo({ x: 0, animated: false }));
+  await strip.evaluate((list) => list.scrollTo({ x: 4, animated: false }));
   await button(strip, shot.name).click();
   await page.getByTestId("viewer-close").click();
   await expect(tile(page, shot.name)).toBeInViewport();

@@ -99,6 +99,13 @@ test("share, open in another app, download and info", async ({ page, app, phone 
   await expect(page.getByTestId("info")).toContainText(/May 17, 2024 12:58 PM.*\d+ KB.*Photos\/PC_2\.jpg/);
 });
 
+test("a video that cannot be played says what to do", async ({ page, app, phone }) => {
+  const video = await phone.camera.recordNoise(2000);
+  await app.openPaired();
+  await tile(page, video.name).click();
+  await expect(page.getByTestId("viewer-notice")).toContainText("Open it in another app");
+});
+
 if (needs("video playback", { programs: ["ffmpeg"] })) {
   test("a video on the computer shows its download, then plays inline", async ({
     page,

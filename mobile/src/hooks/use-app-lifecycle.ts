@@ -1,4 +1,3 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { AppState } from "react-native";
@@ -6,6 +5,7 @@ import { useStore } from "zustand";
 import { platform } from "@/core/platform";
 import { applyLanguage } from "@/i18n";
 import { useEngine, useSettings } from "./use-engine";
+import { useKeepAwakeWhile } from "./use-keep-awake-while";
 
 /** Runs the engine while the app is open, and wakes it on each return to the front. */
 export function useEngineLifecycle(): void {
@@ -24,14 +24,7 @@ export function useEngineLifecycle(): void {
 
 export function useKeepAwakeDuringBackup(): void {
   const working = useStore(useEngine().backup.state, ({ phase }) => phase === "working");
-  const awake = useSettings().keepScreenAwake && working;
-  useEffect(() => {
-    if (!awake) return;
-    // The system may refuse, as in a low-power mode; backup goes on without it.
-    const held = activateKeepAwakeAsync("backup");
-    held.catch(() => {});
-    return () => void held.then(() => deactivateKeepAwake("backup")).catch(() => {});
-  }, [awake]);
+  useKeepAwakeWhile(useSettings().keepScreenAwake && working, "backup");
 }
 
 export function useNotificationTaps(): void {

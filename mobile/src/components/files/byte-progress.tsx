@@ -15,8 +15,8 @@ export function ByteProgress({ label, bytesDone, sizeBytes }: ByteProgressProps)
   return (
     <View className="gap-2">
       <ProgressBar label={label} value={bytesDone / sizeBytes} />
-      <View className="flex-row justify-between gap-3">
-        <Text variant="meta" numberOfLines={1} className="shrink">
+      <View className="flex-row gap-3">
+        <Text variant="meta" numberOfLines={1} className="flex-1">
           {label}
         </Text>
         {sizeBytes > 0 && (

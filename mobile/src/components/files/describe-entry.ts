@@ -4,8 +4,7 @@ import { formatBytes, formatDate } from "@/i18n/format";
 
 /** The line under a name: what it is, then its date or, among search results, where it is. */
 export function describeEntry(entry: RemoteEntry, withPlace = false): string {
-  const kind = entry.isFolder
-    ? i18n.t(entry.locked ? "files:lockedFolder" : "files:folder")
-    : formatBytes(entry.sizeBytes);
+  if (entry.locked && !withPlace) return i18n.t("files:lockedFolder");
+  const kind = entry.isFolder ? i18n.t("files:folder") : formatBytes(entry.sizeBytes);
   return `${kind} · ${withPlace ? parentPath(entry.path) || i18n.t("files:root") : formatDate(entry.modifiedAt)}`;
 }

@@ -2,6 +2,7 @@ import type { Proof, ProofOptions } from "@homeward/engine";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEngine } from "@/hooks/use-engine";
+import { useKeepAwakeWhile } from "@/hooks/use-keep-awake-while";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/stores/toast";
 
@@ -20,6 +21,7 @@ export function useFreeUp(assetIds?: string[]) {
     assetIds ? { step: "checking", done: 0, total: 0 } : { step: "estimate" },
   );
   const running = useRef<AbortController>(null);
+  useKeepAwakeWhile(state.step === "checking" || state.step === "removing", "free-up");
 
   async function advance(
     step: "checking" | "removing",

@@ -12,17 +12,20 @@ export type LeaseState =
  * Holds a file of the engine's for as long as `key` stays the same. Another key, or unmounting, aborts the request
  * and lets the file go. A failure is tried again when the computer comes back.
  */
-export function useLease(key: string | null, acquire: (signal: AbortSignal) => Promise<Lease | null>) {
+export function useLease(
+  key: string | null,
+  acquire: (key: string, signal: AbortSignal) => Promise<Lease | null>,
+) {
   const [held, setHeld] = useState<{ request: string; state: LeaseState } | null>(null);
   const [tries, setTries] = useState(0);
   const request = key === null ? null : `${tries}/${key}`;
   const start = useEffectEvent(acquire);
 
   useEffect(() => {
-    if (request === null) return;
+    if (key === null || request === null) return;
     const leaving = new AbortController();
     const settle = (state: LeaseState) => leaving.signal.aborted || setHeld({ request, state });
-    const leased = start(leaving.signal).then(
+    const leased = start(key, leaving.signal).then(
       (lease) => {
         settle(lease ? { status: "ready", source: platform.fileSource(lease.uri) } : { status: "none" });
         return lease;
@@ -34,7 +37,7 @@ export function useLease(key: string | null, acquire: (signal: AbortSignal) => P
       setHeld(null);
       void leased.then((lease) => lease?.release());
     };
-  }, [request]);
+  }, [key, request]);
 
   const state: LeaseState =
     held?.request === request ? held.state : { status: request === null ? "none" : "loading" };

@@ -19,12 +19,12 @@ export function usePicture(item: MediaItem, size: PictureSize): Picture {
   const sha256 = item.serverPath === null ? null : item.sha256;
   const original = item.isVideo ? null : assetId;
 
-  const leased = useLease(original === null ? `${size}/${assetId}/${sha256}` : null, async (signal) => {
-    const poster = assetId === null ? null : await pictures.localPoster(assetId, signal).catch(() => null);
-    return poster ?? (sha256 === null ? null : pictures.load(sha256, size, signal));
-  });
+  // Two leases, so that a video's poster stays put when its upload gives it a hash.
+  const poster = useLease(item.isVideo ? assetId : null, (id, signal) => pictures.localPoster(id, signal));
+  const hasLocal = original !== null || poster.status === "loading" || poster.status === "ready";
+  const remote = useLease(hasLocal ? null : sha256, (hash, signal) => pictures.load(hash, size, signal));
 
   const onError = () => setUndrawable(item.localAssetId);
-  if (original === null) return { ...leased, isOriginal: false, onError };
+  if (original === null) return { ...(hasLocal ? poster : remote), isOriginal: false, onError };
   return { status: "ready", source: platform.assetSource(original), isOriginal: true, onError };
 }

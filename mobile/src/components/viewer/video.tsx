@@ -1,6 +1,6 @@
 import type { MediaItem } from "@homeward/engine";
 import { useEvent } from "expo";
-import { useVideoPlayer, type VideoPlayer, VideoView } from "expo-video";
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus, VideoView } from "expo-video";
 import { useEffect, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -23,7 +23,7 @@ export function Video({ item, onPlayer }: VideoProps) {
   const { t } = useTranslation(["viewer", "common"]);
   const { downloads } = useEngine();
   const [progress, setProgress] = useState({ bytesDone: 0, sizeBytes: 0 });
-  const file = useLease(item.id, (signal) =>
+  const file = useLease(item.id, (_id, signal) =>
     mediaFile(item).open(downloads, {
       signal,
       onProgress: (bytesDone, sizeBytes) => setProgress({ bytesDone, sizeBytes }),
@@ -56,8 +56,15 @@ function Playback({ source, onPlayer }: Pick<VideoProps, "onPlayer"> & { source:
     if (status === "error") onPlayer(null);
   }, [status, onPlayer]);
   useEffect(() => {
-    player.play();
-    onPlayer(player);
+    const loading = player.addListener("statusChange", (now) => beginIfReady(now.status));
+    function beginIfReady(current: VideoPlayerStatus) {
+      if (current !== "readyToPlay") return;
+      loading.remove();
+      player.play();
+      onPlayer(player);
+    }
+    beginIfReady(player.status);
+    return () => loading.remove();
   }, [player, onPlayer]);
   // A layout effect ends before the hook above releases the player, which must be paused first.
   useLayoutEffect(
