@@ -1,5 +1,5 @@
 import { hashOf } from "@homeward/testkit";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { chunksOf, HOUR, MINUTE, newPhone, SECOND } from "../../test/phone";
 
 async function started(options?) {
@@ -188,6 +188,26 @@ describe("progress", () => {
     ]);
     await end(phone);
     await phone.clock.advance(withinMs);
+    expect(phone.notifier.shown("progress")).toEqual([]);
+  });
+
+  test("it outlasts a short silence of the computer, and not a long one", async () => {
+    const phone = await started();
+    phone.server.latencyMs = ({ route }) => (route === "putChunk" ? 50 * SECOND : 0);
+    phone.photos.add({ bytes: chunksOf(3) });
+    await phone.clock.until(() => phone.notifier.shown("progress").length === 1);
+    const dismiss = vi.spyOn(phone.notifier, "dismiss");
+
+    const answerAgain = phone.server.inject({ effect: "drop", times: Infinity });
+    await phone.clock.advance(30 * SECOND);
+    expect(phone.connection().reason).toBe("unreachable");
+    answerAgain();
+    await phone.clock.advance(20 * SECOND);
+    expect(phone.status().phase).toBe("working");
+    expect(dismiss).not.toHaveBeenCalledWith("progress");
+
+    phone.server.inject({ effect: "drop", times: Infinity });
+    await phone.clock.advance(1.5 * MINUTE);
     expect(phone.notifier.shown("progress")).toEqual([]);
   });
 });

@@ -1,9 +1,18 @@
 import type { Notifier } from "../ports";
+import { reasonOf } from "../trust/reasons";
 import type { Situation } from "./situation";
 
 const ID = "progress";
 /** A backup that is over sooner never shows it. */
 export const SHOW_AFTER_MS = 2000;
+/** Once the service has ended behind the screen nothing can start it again, so it outlasts a short silence. */
+const SILENCE_MS = 60_000;
+
+function computerIsSilent({ backup, connection }: Situation): boolean {
+  const wanted = backup.phase === "working" || backup.phase === "waiting";
+  // The backup's status follows the connection's a moment later.
+  return wanted && (reasonOf(connection) ?? backup.reason) === "unreachable";
+}
 
 /** The quiet notification of a backup under way, which on Android keeps it running once the screen is off. */
 export class Ongoing {
@@ -13,6 +22,7 @@ export class Ongoing {
   /** A killed process may have left one behind. */
   private mayBeShown = true;
   private shown: string | null = null;
+  private silentSince: number | null = null;
 
   constructor(private readonly notifier: Notifier) {}
 
@@ -28,9 +38,15 @@ export class Ongoing {
     if (mustDismiss) await this.notifier.dismiss(ID);
   }
 
-  /** Gives true while a run is too young to be shown. */
-  async follow({ now, backup, connection }: Situation, active: boolean): Promise<boolean> {
-    const working = active && !this.barred && backup.phase === "working" && connection.status === "online";
+  /** Gives true while time alone will change what is shown: a run is too young, or the computer is silent. */
+  async follow(situation: Situation, active: boolean): Promise<boolean> {
+    const { now, backup, connection } = situation;
+    const allowed = active && !this.barred;
+    this.silentSince = computerIsSilent(situation) ? (this.silentSince ?? now) : null;
+    if (allowed && this.isShown && this.silentSince !== null && now - this.silentSince < SILENCE_MS)
+      return true;
+
+    const working = allowed && backup.phase === "working" && connection.status === "online";
     if (!working) {
       await this.end();
       return false;
