@@ -18,6 +18,7 @@ import { placeFile } from "./place-file";
 
 /** Up to this size, three trips to the thread pool cost more than the read or write itself. */
 const INLINE_BYTES = 256 * 1024;
+const FLUSH_EVERY_BYTES = 16 * 1024 * 1024;
 
 function statOrNull(path: string): Stats | null {
   try {
@@ -62,15 +63,24 @@ function readInline(path: string, length: number): Uint8Array {
 
 async function openWrite(path: string): Promise<FileWriter> {
   const file = await writing(path, () => open(path, constants.O_WRONLY | constants.O_CREAT));
+  let unflushed = 0;
+  let flushing = Promise.resolve();
   return {
     write: (offset, bytes) =>
       writing(path, async () => {
+        // The disk works while the rest arrives, so that the flush at the end has little left to do.
+        unflushed += bytes.length;
+        if (unflushed > FLUSH_EVERY_BYTES) {
+          unflushed = 0;
+          flushing = flushing.then(() => file.datasync());
+          flushing.catch(() => {});
+        }
         for (let written = 0; written < bytes.length; ) {
           written += (await file.write(bytes, written, bytes.length - written, offset + written))
             .bytesWritten;
         }
       }),
-    close: () => writing(path, () => file.close()),
+    close: () => writing(path, () => flushing.finally(() => file.close())),
   };
 }
 

@@ -30,7 +30,7 @@ type Header = z.infer<typeof Header>;
 const NEWLINE = 10;
 const ARRIVED = Uint8Array.of(1);
 /** A flush is started this often, so that the last one has little left to do. */
-const FLUSH_EVERY_CHUNKS = 16;
+const FLUSH_EVERY_CHUNKS = 4;
 
 interface HashSoFar {
   running: RunningHash;

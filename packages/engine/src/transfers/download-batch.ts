@@ -61,6 +61,6 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
     // The files are views into one frame.
     if (answers[0]) task.ports.discard?.(answers[0].bytes);
   });
-  task.slot.release(true);
+  task.slot.release(wanted.length);
   return results;
 }

@@ -72,7 +72,7 @@ export async function moveChunks(task: Task, indexes: number[], move: (index: nu
       break;
     }
     const finished = move(index).then(
-      () => slot.release(true),
+      () => slot.release(1),
       (error) => {
         errors.push(error);
         slot.release();

@@ -83,14 +83,14 @@ describe.each(directions)("$direction", ({ queue, route, batch, arrived }) => {
     expect(arrived(phone, "large")).toBe(hashOf(chunksOf(2)));
   });
 
-  test("the window starts at one, and never passes eight chunks beyond a slow one", async () => {
+  test("the window starts at three, and never passes eight chunks beyond a slow one", async () => {
     const phone = await newPhone();
     phone.server.latencyMs = ({ index }) => (index === 2 ? 3000 : 10);
     await queue(phone, "large", chunksOf(13));
     await phone.runOnce();
     const at = (index) => phone.server.requests(route).find((request) => request.index === index).at;
-    expect(at(1)).toBeGreaterThan(at(0));
-    expect(at(WINDOW_CHUNKS)).toBe(at(1));
+    expect([at(2) === at(0), at(3) > at(0)]).toEqual([true, true]);
+    expect(at(WINDOW_CHUNKS)).toBe(at(3));
     expect(at(2 + WINDOW_CHUNKS)).toBeGreaterThanOrEqual(at(2) + 3000);
   });
 
@@ -112,12 +112,15 @@ describe.each(directions)("$direction", ({ queue, route, batch, arrived }) => {
     phone.server.latencyMs = 10;
     const id = await queue(phone, "large", chunksOf(12));
     phone.engine.start();
-    await phone.clock.until(() => phone.server.requests(route).length >= 2);
+    await phone.clock.until(() => phone.server.requests(route).length > 3);
     await phone.call(phone.engine.transfers.pause(id));
     await phone.restart();
     const requests = phone.server.requests(route).length;
     await phone.runOnce();
-    expect(await phone.engine.transfers.get(id)).toMatchObject({ state: "paused", bytesDone: CHUNK_BYTES });
+    expect(await phone.engine.transfers.get(id)).toMatchObject({
+      state: "paused",
+      bytesDone: 3 * CHUNK_BYTES,
+    });
     expect(phone.server.requests(route)).toHaveLength(requests);
 
     phone.server.offline = true;

@@ -75,7 +75,7 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
       results.push(resultOf(job, answers[index]));
     });
   }
-  task.slot.release(sent.length > 0);
+  task.slot.release(sent.length);
   await record(results);
   return results;
 }
