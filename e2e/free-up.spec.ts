@@ -78,4 +78,8 @@ test("declining the system's prompt removes nothing", async ({ page, app, phone 
   await expect(page.getByTestId("toast")).toHaveText("Nothing was removed.");
   await expect(button(page, "Remove 10 items")).toBeEnabled();
   expect(onPhone()).toHaveLength(11);
+
+  // The grid still draws the phone's own copies, so these were fetched ahead of the removal.
+  await button(page, "Back").click();
+  await expect(page.getByTestId("cache-kind-thumbnail")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { seededBytes } from "@homeward/testkit";
+import { hashOf, seededBytes } from "@homeward/testkit";
 import { expect } from "vitest";
 import { newPhone } from "./phone";
 
@@ -41,7 +41,11 @@ export async function browsingPhone(options = {}) {
       return lease?.uri ?? null;
     },
     textOf: (uri) => new TextDecoder().decode(files.get(uri)),
-    whereIs: ({ sha256 }) => phone.engine.downloads.whereIs(sha256),
+    /** Where that content is on the phone's disk. */
+    async whereIs({ sha256 }) {
+      const holds = (folder) => files.under(folder).some((uri) => hashOf(files.get(uri)) === sha256);
+      return holds("/data/kept") ? "kept" : holds("/cache") ? "cache" : null;
+    },
     keptPaths: async () => (await phone.engine.downloads.kept()).map(({ path }) => path),
     grid: () => phone.engine.media.page({ offset: 0, limit: 1000 }),
     downloads: () => server.requests("downloadBatch", "openTransfer").length,

@@ -16,7 +16,7 @@ export type FreeUpStep =
 /** With `assetIds` the check starts at once, for those alone. Leaving the screen stops it. */
 export function useFreeUp(assetIds?: string[]) {
   const { t } = useTranslation("free-up");
-  const { freeUp } = useEngine();
+  const { freeUp, pictures } = useEngine();
   const [state, setState] = useState<FreeUpStep>(
     assetIds ? { step: "checking", done: 0, total: 0 } : { step: "estimate" },
   );
@@ -45,10 +45,9 @@ export function useFreeUp(assetIds?: string[]) {
   /** Only what the user saw offered: an item that was backed up since then stays. */
   const remove = (offered: Proof) =>
     advance("removing", async (options) => {
-      const result = await freeUp.remove({
-        ...options,
-        assetIds: offered.proven.map(({ assetId }) => assetId),
-      });
+      const leaving = offered.proven.map(({ assetId }) => assetId);
+      await pictures.stockThumbnails(leaving);
+      const result = await freeUp.remove({ ...options, assetIds: leaving });
       const heldBack = [...offered.heldBack, ...result.heldBack];
       if (result.removed.length === 0) {
         toast.show(t("done.declined"));

@@ -111,6 +111,11 @@ export interface PicturesApi {
    * latest first; abort for a tile that has scrolled away. Offline, a miss rejects with the connection's reason.
    */
   load(sha256: string, size: PictureSize, signal?: AbortSignal): Promise<Lease | null>;
+  /**
+   * For assets about to leave this device, so that their tiles still show offline: the newest, as far as the
+   * cache has room. It resolves once it knows which, and fetches them in the background.
+   */
+  stockThumbnails(assetIds: string[]): Promise<void>;
   /** The poster of a video on this device. */
   localPoster(assetId: string, signal?: AbortSignal): Promise<Lease | null>;
 }
@@ -144,8 +149,6 @@ export interface DownloadsApi {
    * rejects with `too_large`, after queueing the rest, if one is larger than the cache.
    */
   fetch(files: RemoteFile[]): Promise<void>;
-  /** Where this content is on the device now. */
-  whereIs(sha256: string): Promise<"kept" | "cache" | null>;
   /** They open offline, and after Forget. */
   kept(): Promise<KeptFile[]>;
   removeKept(paths: string[]): Promise<void>;

@@ -12,6 +12,7 @@ import { Listings } from "./files/listings";
 import { Gates } from "./gates";
 import { createMedia } from "./media";
 import { Mirror, stampOf } from "./media/mirror";
+import { thumbnailStocker } from "./media/stock-thumbnails";
 import { Secrecy } from "./secrecy";
 
 export async function createBrowse(core: Core): Promise<BrowseApi> {
@@ -79,6 +80,7 @@ export async function createBrowse(core: Core): Promise<BrowseApi> {
     cache: { state: cache.state, reconcile: cache.reconcile, clear: () => cache.clear() },
     pictures: {
       load: (sha256, size, signal) => loaders[size].load(sha256, signal),
+      stockThumbnails: thumbnailStocker(core, { cache, mirror, loader: loaders.thumbnail }),
       localPoster: localPosters(core, cache),
     },
   };

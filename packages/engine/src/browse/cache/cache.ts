@@ -88,13 +88,6 @@ export class Cache implements CacheApi {
     return (await this.find([slot])).get(slot.key);
   }
 
-  /** Whether it is here, which does not count as a use. */
-  async has({ key }: Slot): Promise<boolean> {
-    await this.withdrawal;
-    const [row] = await this.ledger.find([key]);
-    return row !== undefined && !row.leaving && this.folder.isWhole(row);
-  }
-
   /** @param generation as it was when the file was asked for; null for one that must not outlast its lease. */
   async add(arrival: Arrival, generation: number | null): Promise<Held> {
     try {

@@ -15,7 +15,7 @@ export const FILES_AT_ONCE = 16;
 
 export type Slot = Pick<CacheRow, "key" | "kind" | "content" | "name">;
 
-export const shardOf = (key: string) => key.slice(0, 2);
+const shardOf = (key: string) => key.slice(0, 2);
 
 export function pictureSlot(kind: Exclude<CacheKind, "file" | "share">, content: string): Slot {
   return { key: `${content}-${kind}.jpg`, kind, content, name: null };

@@ -25,6 +25,27 @@ describe("pictures", () => {
     expect([batches(), drawn.length]).toEqual([1, 60]);
   });
 
+  it("stocks the newest thumbnails of assets that are about to leave, for browsing offline", async () => {
+    const phone = await browsingPhone({ settings: { cacheLimitMB: 1 } });
+    const ids = Array.from({ length: 7 }, (_, day) =>
+      phone.photos.add({
+        name: `${day}.jpg`,
+        bytes: `photo ${day}`,
+        takenAt: `2020-01-0${day + 1}T10:00:00`,
+      }),
+    );
+    await phone.settle();
+    await phone.clock.finish(phone.engine.pictures.stockThumbnails(ids));
+    await phone.clock.finish(phone.engine.freeUp.remove());
+    await phone.settle();
+    await phone.goOffline();
+
+    const shown = [];
+    for (const item of await phone.grid())
+      shown.push([item.location, await phone.see(item).then(Boolean, () => false)]);
+    expect(shown).toEqual([...Array(5).fill(["server", true]), ...Array(2).fill(["server", false])]);
+  });
+
   it("asks for the latest first, and drops those scrolled past", async () => {
     const { phone, photos, drawn, ask } = await withPhotos(300);
     phone.server.latencyMs = 50;

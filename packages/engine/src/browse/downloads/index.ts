@@ -99,10 +99,6 @@ export function createDownloads(
         );
       }
     },
-    async whereIs(sha256) {
-      if ((await kept.withContent(sha256)).length > 0) return "kept";
-      return (await cache.has(fileSlot(sha256, ""))) ? "cache" : null;
-    },
     kept: () => kept.list(),
     removeKept: (paths) => kept.remove(paths),
     setStorageMode: (storageMode) => settings.update({ storageMode }),

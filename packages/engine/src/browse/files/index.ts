@@ -18,7 +18,8 @@ import type { Listings } from "./listings";
 const FIRST_PAGE_ENTRIES = 200;
 const PAGE_ENTRIES = 1000;
 const SEARCH_RESULTS = 200;
-const RELIST_REST_MS = 60_000;
+const REST_PER_PAGE_MS = 1000;
+const LONGEST_REST_MS = 60_000;
 
 function isAway(error: unknown): boolean {
   const { remedy, code } = HomewardError.from(error);
@@ -61,9 +62,10 @@ export function createFiles(core: Core, { gates, listings, secrecy, kept }: Part
 
   // Another device may have moved something into a locked folder, and only its old folder's listing tells.
   const relist = createErrand(core, async () => {
+    let pages = 1;
     for (const folder of await listings.folders()) {
       try {
-        for (let after: string | null | undefined; after !== null; ) {
+        for (let after: string | null | undefined; after !== null; pages++) {
           const stored = await listings.read(folder, after);
           const { next } = await fetchPage(folder, after);
           after = stored?.next === next ? next : null;
@@ -73,7 +75,7 @@ export function createFiles(core: Core, { gates, listings, secrecy, kept }: Part
         await secrecy.review();
       }
     }
-    return RELIST_REST_MS;
+    return Math.min(pages * REST_PER_PAGE_MS, LONGEST_REST_MS);
   });
 
   link.status.subscribe(({ current }, before) => {
