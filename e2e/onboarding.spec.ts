@@ -48,6 +48,15 @@ test("setup goes on where it was left, and asks for notifications last", async (
   await expect(page.getByTestId("transfers")).toContainText("Selected photos backed up");
 });
 
+test("the pairing code can be pasted", async ({ app, page, companion }) => {
+  await app.open();
+  await passOnboarding(page);
+  await page.getByTestId("server-row").click();
+  await page.getByTestId("pairing-code-0").focus();
+  await page.keyboard.insertText(await companion.code());
+  await expect(page.getByTestId("album-selection")).toBeVisible();
+});
+
 test("a computer that is announced but does not answer gets the firewall hint", async ({
   app,
   page,

@@ -57,6 +57,21 @@ test("a failure is explained, filtered and retried", async ({ app, page, phone }
   await expect(page.getByTestId("transfers-empty")).toBeVisible();
 });
 
+test("a photo that cannot be read has no transfer, and is explained all the same", async ({
+  app,
+  page,
+  phone,
+}) => {
+  const { name } = await phone.camera.takePhoto();
+  phone.ports.photos.openPart = () => Promise.reject(new HomewardError("source_unreadable", "No access."));
+  await app.openPaired({ screen: "/transfers" });
+  await expect(visible(page, "backup-status")).toContainText("The file couldn’t be read");
+  await page.getByTestId("filter-failed").click();
+  await expect(page.getByTestId("transfers-empty")).toBeHidden();
+  await page.getByTestId("open-problems").click();
+  await expect(page.getByTestId("asset-row")).toContainText(name);
+});
+
 test("Pause all holds new photos, across a restart, until Resume", async ({ app, page, phone }) => {
   await app.openPaired({ screen: "/transfers" });
   await page.getByTestId("pause-all").click();

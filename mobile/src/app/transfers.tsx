@@ -6,6 +6,7 @@ import { BackupStatusCard } from "@/components/status/backup-status-card";
 import { JobRow } from "@/components/transfers/job-row";
 import { QueueFilters, QueueHeader } from "@/components/transfers/queue-controls";
 import { EmptyState, QueryList, Screen } from "@/components/ui";
+import { useBackupStatus } from "@/hooks/use-engine";
 import { useGrowingList } from "@/hooks/use-engine-query";
 
 export default function Transfers() {
@@ -14,6 +15,9 @@ export default function Transfers() {
   const jobs = useGrowingList("transfers", ["jobs", filter], ({ transfers }, page) =>
     transfers.list(filter, page),
   );
+  // A photo has no job until it has been read, which may fail. The card above speaks for those.
+  const { left, failed } = useBackupStatus();
+  const inCard = { all: left + failed, unfinished: left, failed, done: 0 }[filter];
 
   return (
     <Screen testID="transfers" scroll={false} header={<QueueHeader />}>
@@ -28,12 +32,14 @@ export default function Transfers() {
           </>
         }
         empty={
-          <EmptyState
-            testID="transfers-empty"
-            icon={ArrowUpDown}
-            title={t(`empty.${filter}.title`)}
-            body={t(`empty.${filter}.body`)}
-          />
+          inCard > 0 ? null : (
+            <EmptyState
+              testID="transfers-empty"
+              icon={ArrowUpDown}
+              title={t(`empty.${filter}.title`)}
+              body={t(`empty.${filter}.body`)}
+            />
+          )
         }
       />
     </Screen>

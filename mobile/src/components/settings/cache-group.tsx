@@ -92,7 +92,7 @@ function CacheUsage() {
               <View className="h-2 w-2 rounded-full" style={{ backgroundColor }} />
               <Text className="flex-1 text-sm">{t(`cache.kinds.${kind}`)}</Text>
               <Text variant="secondary" tabular>
-                {formatMegabytes(byKind[kind])}
+                {formatBytes(byKind[kind])}
               </Text>
             </View>
           ))}

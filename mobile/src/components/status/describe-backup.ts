@@ -87,7 +87,7 @@ export function describeBackup(
   const checking = {
     kind: "checking",
     tone: "muted",
-    word: t("pill.checking"),
+    word: t(offline ? "pill.offline" : "pill.checking"),
     title: t("title.checking"),
   } as const;
   if (phase === "scanning") return checking;

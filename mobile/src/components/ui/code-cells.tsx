@@ -59,6 +59,7 @@ export function CodeCells({
       ref={input}
       autoFocus
       inputCount={length}
+      maxLength={length}
       aria-label={label}
       testIDPrefix={`${testID}-`}
       keyboardType="number-pad"
@@ -70,6 +71,9 @@ export function CodeCells({
       containerStyle={{ justifyContent: "center", gap: 8, opacity: disabled ? 0.5 : 1 }}
       textInputStyle={cell}
       handleTextChange={(code) => {
+        // A pasted code lands in one cell. Spreading it out reports the change again.
+        if (input.current?.state.otpText.some((digits) => digits.length > 1))
+          return input.current.setValue(code.slice(0, length));
         setEmpty(code === "");
         if (code.length === length) onComplete(code);
       }}

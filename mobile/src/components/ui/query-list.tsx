@@ -7,7 +7,7 @@ import { SkeletonRows } from "./skeleton";
 interface QueryListProps<T> extends Pick<FlashListProps<T>, "renderItem" | "keyExtractor"> {
   list: { query: UseQueryResult<T[]>; loadMore(): void };
   header?: ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
 }
 
 /** The rows of `useGrowingList`, with its loading, error and empty states. */

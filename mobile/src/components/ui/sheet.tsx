@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useTheme } from "@/hooks/use-theme";
 import { cn } from "@/lib/cn";
+import { toast } from "@/stores/toast";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
@@ -51,8 +52,10 @@ export function Sheet({ open, onClose, title, subtitle, testID, children }: Shee
   useEffect(() => {
     if (open === showing.current) return;
     showing.current = open;
-    if (open) modal.current?.present();
-    else modal.current?.dismiss();
+    if (!open) return modal.current?.dismiss();
+    // It would lie over the sheet's rows, and take their taps.
+    toast.dismiss();
+    modal.current?.present();
   }, [open]);
   useBackHandler(open, onClose);
 

@@ -21,7 +21,7 @@ export function Pulse({ children }: { children: ReactNode }) {
   return <Animated.View style={fade}>{children}</Animated.View>;
 }
 
-export function Skeleton({ className }: { className?: string }) {
+function Skeleton({ className }: { className?: string }) {
   return <View className={cn("rounded-lg bg-quiet", className)} />;
 }
 
