@@ -119,7 +119,7 @@ describe.each(directions)("$direction", ({ queue, route, batch, arrived }) => {
     await phone.runOnce();
     expect(await phone.engine.transfers.get(id)).toMatchObject({
       state: "paused",
-      bytesDone: 3 * CHUNK_BYTES,
+      bytesDone: CHUNK_BYTES,
     });
     expect(phone.server.requests(route)).toHaveLength(requests);
 
