@@ -12,7 +12,7 @@ import type { PairedApp, PairedContext } from "../context";
 import { jsonReply, readInput } from "../mount";
 import { rateLimit } from "../rate-limit";
 
-export function clientAddress(c: PairedContext): string | undefined {
+function clientAddress(c: PairedContext): string | undefined {
   return c.env?.incoming && (c.env.incoming.socket.remoteAddress ?? "");
 }
 

@@ -124,10 +124,6 @@ export class Pending {
   private count = 0;
   private waiters: (() => void)[] = [];
 
-  get isIdle(): boolean {
-    return this.count === 0;
-  }
-
   track<T>(work: Promise<T>): Promise<T> {
     this.count++;
     return work.finally(() => {
