@@ -51,15 +51,20 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#108F7A" },
-    permissions: android("ACCESS_NETWORK_STATE", "ACCESS_LOCAL_NETWORK", "CHANGE_WIFI_MULTICAST_STATE"),
-    // Declared by the template or a library, and not used.
+    permissions: android(
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_LOCAL_NETWORK",
+      "CHANGE_WIFI_MULTICAST_STATE",
+      "WAKE_LOCK",
+    ),
+    // Declared by the template or a library, and not used. WRITE_EXTERNAL_STORAGE is not among them:
+    // up to Android 12, expo-media-library lists no album without it.
     blockedPermissions: android(
       "ACCESS_NOTIFICATION_POLICY",
       "SCHEDULE_EXACT_ALARM",
       "SYSTEM_ALERT_WINDOW",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
-      "WRITE_EXTERNAL_STORAGE",
     ),
   },
   web: { output: "single", favicon: "./assets/icon.png" },

@@ -56,6 +56,7 @@ describe("Android", () => {
     const table = manual.slice(manual.indexOf("| Android permission")).split("\n\n")[0];
     expect(asked).toEqual(table.match(/(?<=`)[A-Z_]+(?=`)/g).sort());
     expect(asked).not.toContain("SCHEDULE_EXACT_ALARM");
+    expect(asked).toContain("WRITE_EXTERNAL_STORAGE");
   });
 
   test("keeps app data out of cloud backup, and allows no clear text", async () => {

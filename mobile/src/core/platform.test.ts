@@ -28,6 +28,7 @@ jest.mock("expo-secure-store", () => {
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: jest.fn(async () => ({
+    execAsync: async () => {},
     getAllAsync: require("@homeward/testkit/fakes/storage").memorySql().execute,
   })),
 }));

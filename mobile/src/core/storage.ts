@@ -20,6 +20,8 @@ export const secrets: KeyValue = {
 };
 
 export async function openSql(): Promise<Sql> {
-  const database = await openDatabaseAsync("homeward.db", {}, locate(PRIVATE_FOLDER));
+  // A shared connection would be closed when that of an earlier, failed start is collected.
+  const database = await openDatabaseAsync("homeward.db", { useNewConnection: true }, locate(PRIVATE_FOLDER));
+  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL");
   return { execute: (statement, parameters) => database.getAllAsync(statement, parameters) };
 }

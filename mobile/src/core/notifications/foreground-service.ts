@@ -1,8 +1,11 @@
 import { AppState } from "react-native";
 import notifee, { AndroidForegroundServiceType, type Notification } from "react-native-notify-kit";
+import { device, report } from "../native";
 
 /** With no service to take it down, a killed process would leave the notification for good. */
 const ORPHAN_MS = 10 * 60 * 1000;
+/** A service does not keep the processor from sleeping. Each update renews this, so a stuck backup lets go. */
+const AWAKE_MS = 60 * 60 * 1000;
 
 /** Android's progress notification, and the service that keeps a backup running behind it. */
 export class ForegroundService {
@@ -35,6 +38,7 @@ export class ForegroundService {
       if (starts) this.ended();
       throw error;
     }
+    if (this.running) await device.stayAwake(AWAKE_MS);
   }
 
   /** The app has come to the front: a backup that began behind it gets the service now. */
@@ -54,6 +58,7 @@ export class ForegroundService {
 
   /** Also for when the system has stopped the service. */
   ended(): void {
+    if (this.running) device.stayAwake(0).catch(report);
     this.running?.end();
     this.running = null;
     this.shown = null;

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import { AlarmType } from "react-native-notify-kit";
+import { device } from "../test/fake-device";
 import { notifeeNative as native } from "../test/fake-notifee";
 import { setAppState, settle } from "../test/setup";
 import { notifier, service } from "./notifier";
@@ -87,6 +88,13 @@ if (ios) {
     await settle();
     expect(native.stopForegroundService).toHaveBeenCalledTimes(1);
     expect(ended).toHaveBeenCalled();
+  });
+
+  test("the processor stays awake for as long as the service runs", async () => {
+    await progress(1);
+    expect(device.stayAwake.mock.lastCall[0]).toBeGreaterThan(0);
+    await notifier.dismiss("progress");
+    expect(device.stayAwake).toHaveBeenLastCalledWith(0);
   });
 
   test("the service is neither started nor stopped from the background", async () => {

@@ -17,7 +17,7 @@ import type { SystemPhotos } from "./system-photos";
 
 const POSTER_SIDE = 1280;
 
-/** By `PHAssetResourceType`. The rest are recipes and working files of edits, whose results are here. */
+/** By `PHAssetResourceType`. */
 const ROLES: Record<number, PartRole> = {
   1: "original", // photo
   2: "original", // video
@@ -28,6 +28,10 @@ const ROLES: Record<number, PartRole> = {
   10: "edit", // fullSizePairedVideo
 };
 
+const AUDIO = 3;
+/** What an edit was made from, on the way from the original to the result. */
+const EDIT_BASES = [8, 11, 12];
+
 interface Resource {
   type: number;
   name: string;
@@ -35,6 +39,11 @@ interface Resource {
 
 const keyOf = ({ type, name }: Resource) => `${type}:${name}`;
 const isRaw = ({ name }: { name: string }) => mediaTypeOf(name)?.kind === "raw";
+
+/** A picture or a sound that has no role here, and would go with the asset although it was never sent. */
+function isLeftOut({ type, name }: Resource): boolean {
+  return !ROLES[type] && !EDIT_BASES.includes(type) && (type === AUDIO || Boolean(mediaTypeOf(name)));
+}
 
 function partsOf(resources: Resource[]): AssetPart[] {
   const parts = resources.flatMap((resource) => {
@@ -96,7 +105,7 @@ export const iosPhotos: SystemPhotos = {
           throw fromNative(error, "source_unreadable");
         }),
     );
-    return { uri, exact: asset.removable };
+    return { uri, exact: asset.removable && !asset.resources.some(isLeftOut) };
   },
 
   releasePart: removeCopyOfPart,

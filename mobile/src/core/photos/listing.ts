@@ -11,6 +11,8 @@ export const PAGE_SIZE = 2000;
 const TRIES = 3;
 /** DCIM/Camera, or a camera's numbered folder such as 100ANDRO. */
 const CAMERA_FOLDER = /^(Camera|\d{3}[A-Z_]{5})$/;
+/** Android lists no empty folder, yet the choice to back up the camera must outlast its last photo. */
+const EMPTY_CAMERA: DeviceAlbum = { id: "empty-camera", title: "Camera", itemCount: 0, isCamera: true };
 
 function mediaIn(albumId: string): Query {
   const query = new Query().within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO]);
@@ -34,7 +36,7 @@ export async function listAlbums(): Promise<DeviceAlbum[]> {
     if (!isIos() && (await mediaIn(id).limit(1).exeForMetadata()).length === 0) continue;
     albums.push({ id, title, itemCount: assetCount, isCamera: !isIos() && CAMERA_FOLDER.test(title) });
   }
-  return albums;
+  return albums.some(({ isCamera }) => isCamera) ? albums : [EMPTY_CAMERA, ...albums];
 }
 
 /** Each page starts with the last asset of the one before. Null when it does not, as the album then changed. */

@@ -73,6 +73,17 @@ test("a burst never qualifies for removal", async () => {
   expect(await open(gallery.add("a.heic", { removable: false }))).toMatchObject({ exact: false });
 });
 
+test.each([
+  [3, "a.wav", false],
+  [99, "a.mov", false],
+  [7, "Adjustments.plist", true],
+  [8, "PenultimateFullSizeRender.jpg", true],
+])("with a resource of type %i, %s, that is not sent, exact is %s", async (type, name, exact) => {
+  const item = gallery.add("a.heic");
+  item.resources.push([type, name]);
+  expect(await open(item)).toMatchObject({ exact });
+});
+
 test("start-up keeps the largest copy and 2 GiB of recent others", async () => {
   const GIB = 1024 ** 3;
   const infos = new Map();

@@ -22,6 +22,12 @@ test("the camera album is the whole library on iPhone and the Camera folder on A
   expect(await scan("Trips")).toMatchObject([{ filename: "b.jpg" }]);
 });
 
+test("the camera album is there to choose while it is empty", async () => {
+  const albums = await photos.albums();
+  expect(albums).toMatchObject([{ isCamera: true, itemCount: 0 }]);
+  expect(await scan(albums[0].id)).toEqual([]);
+});
+
 test("limited access is one album of what was chosen", async () => {
   gallery.add("a.jpg");
   gallery.permission = { ...gallery.permission, accessPrivileges: "limited" };

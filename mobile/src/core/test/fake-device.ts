@@ -17,6 +17,7 @@ export const device = {
   isOnWifi: call(true),
   nextTurn: call(),
   holdMulticast: call(),
+  stayAwake: call(),
   localNetworkPermission: call({ status: "granted", canAskAgain: false }),
   isLocalNetworkDenied: call(false),
   excludeFromBackup: call(),
