@@ -1,8 +1,8 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes } from "node:crypto";
 import { nodeStyleCrypto } from "@homeward/protocol";
+import { allocate, discard } from "./buffers";
 
-/** Every result has a buffer of its own, so it can be handed over to another thread. */
 export const nodeCrypto = nodeStyleCrypto(
   { createCipheriv, createDecipheriv, createHash, randomBytes },
-  (length) => Buffer.allocUnsafeSlow(length),
+  { allocate, discard },
 );

@@ -11,6 +11,7 @@ import {
 import { copyFile, open, readdir, rm, statfs, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileReader, Files, FileWriter } from "@homeward/engine";
+import { allocate } from "../buffers";
 import { isMissing, readError, reading, writeError, writing } from "./file-errors";
 import { fileHasher } from "./file-hasher";
 import { fileVersion } from "./file-version";
@@ -34,7 +35,7 @@ async function openRead(path: string): Promise<FileReader> {
   return {
     read: (offset, length) =>
       reading(path, async () => {
-        const bytes = Buffer.allocUnsafeSlow(length);
+        const bytes = allocate(length);
         let filled = 0;
         while (filled < length) {
           const { bytesRead } = await file.read(bytes, filled, length - filled, offset + filled);
@@ -50,7 +51,7 @@ async function openRead(path: string): Promise<FileReader> {
 function readInline(path: string, length: number): Uint8Array {
   const file = openSync(path, "r");
   try {
-    const bytes = Buffer.allocUnsafeSlow(length);
+    const bytes = allocate(length);
     let filled = 0;
     for (let count = 1; count > 0 && filled < length; filled += count) {
       count = readSync(file, bytes, filled, length - filled, filled);

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { createEngine, type Engine, type Notifier, type PhotoLibrary, systemClock } from "@homeward/engine";
 import { HomewardError } from "@homeward/protocol";
-import { discard } from "../discard";
+import { discard } from "../buffers";
 import { privateFolder } from "../home";
 import { nodeCrypto } from "../node-crypto";
 import { computerName } from "../this-computer";

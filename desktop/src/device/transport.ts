@@ -8,6 +8,7 @@ import {
   type TransportResponse,
 } from "@homeward/engine";
 import { HomewardError } from "@homeward/protocol";
+import { allocate, drain } from "../buffers";
 import { connectPinned, handshake, unreachable } from "./pinned-socket";
 
 /** A body leaves in slices, each a sign of life, so that a slow link is not taken for a silent one. */
@@ -32,14 +33,14 @@ function writeBody(outgoing: ClientRequest, body: Uint8Array, moved: () => void,
 function readBody(incoming: IncomingMessage, declared: number, moved: () => void): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     if (declared > MAX_REPLY_BYTES) throw tooLarge();
-    let buffer = Buffer.allocUnsafeSlow(declared);
+    let buffer = allocate(declared);
     let length = 0;
     incoming.on("data", (piece: Buffer) => {
       moved();
       const needed = length + piece.length;
       if (needed > MAX_REPLY_BYTES) return reject(tooLarge());
       if (needed > buffer.length) buffer = Buffer.concat([buffer.subarray(0, length)], needed * 2);
-      length += piece.copy(buffer, length);
+      length += drain(piece, buffer, length);
     });
     incoming.on("end", () => resolve(buffer.subarray(0, length)));
     incoming.on("error", reject);

@@ -1,6 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { HomewardError } from "@homeward/protocol";
 import type { HonoRequest } from "hono";
+import { allocate, drain } from "../buffers";
 import type { Bindings } from "./context";
 
 function tooLarge(limit: number): HomewardError {
@@ -9,7 +10,7 @@ function tooLarge(limit: number): HomewardError {
 
 /** Listens for data rather than iterating: leaving a loop would destroy the socket before the refusal is sent. */
 function collect(stream: IncomingMessage, capacity: number): Promise<Buffer<ArrayBuffer>> {
-  const body = Buffer.allocUnsafeSlow(capacity);
+  const body = allocate(capacity);
   let length = 0;
   return new Promise((resolve, reject) => {
     const cutShort = () => reject(new HomewardError("bad_request", "The body was cut short."));
@@ -18,8 +19,7 @@ function collect(stream: IncomingMessage, capacity: number): Promise<Buffer<Arra
         stream.off("data", take).pause();
         return reject(tooLarge(capacity));
       }
-      body.set(piece, length);
-      length += piece.length;
+      length += drain(piece, body, length);
     };
     if (stream.destroyed) return cutShort();
     stream.on("data", take);

@@ -52,22 +52,29 @@ export interface NodeStyleCrypto {
 /** Slices that stay in the processor's cache run twice as fast as one call over a whole chunk. */
 const SLICE_BYTES = 64 * 1024;
 
-function runCipher(cipher: Cipher, pieces: Uint8Array[], output: Uint8Array): void {
+/** For a platform that manages large buffers better than its collector does. */
+export interface Memory {
+  /** It need not be zeroed, since every byte is overwritten. */
+  allocate(length: number): Uint8Array;
+  discard?(bytes: Uint8Array): void;
+}
+
+function runCipher(cipher: Cipher, pieces: Uint8Array[], output: Uint8Array, memory: Memory): void {
   let written = 0;
   for (const piece of pieces) {
     for (let start = 0; start < piece.length; start += SLICE_BYTES) {
       const slice = cipher.update(piece.subarray(start, start + SLICE_BYTES));
       output.set(slice, written);
       written += slice.length;
+      memory.discard?.(slice);
     }
   }
   cipher.final();
 }
 
-/** @param allocate may hand out memory that is not zeroed, since every byte is overwritten. */
 export function nodeStyleCrypto(
   api: NodeStyleCrypto,
-  allocate: (length: number) => Uint8Array = (length) => new Uint8Array(length),
+  memory: Memory = { allocate: (length) => new Uint8Array(length) },
 ): Crypto {
   return {
     randomBytes: (length) => api.randomBytes(length),
@@ -76,20 +83,20 @@ export function nodeStyleCrypto(
       return { update: (bytes) => void hash.update(bytes), digest: () => hash.digest("hex") };
     },
     async encrypt(key, nonce, aad, pieces) {
-      const sealed = allocate(NONCE_BYTES + totalLength(pieces) + TAG_BYTES);
+      const sealed = memory.allocate(NONCE_BYTES + totalLength(pieces) + TAG_BYTES);
       const cipher = api.createCipheriv("aes-256-gcm", key, nonce);
       cipher.setAAD(aad);
       sealed.set(nonce);
-      runCipher(cipher, pieces, sealed.subarray(NONCE_BYTES));
+      runCipher(cipher, pieces, sealed.subarray(NONCE_BYTES), memory);
       sealed.set(cipher.getAuthTag(), sealed.length - TAG_BYTES);
       return sealed;
     },
     async decrypt(key, aad, sealed) {
-      const plain = allocate(sealed.length - NONCE_BYTES - TAG_BYTES);
+      const plain = memory.allocate(sealed.length - NONCE_BYTES - TAG_BYTES);
       const decipher = api.createDecipheriv("aes-256-gcm", key, sealed.subarray(0, NONCE_BYTES));
       decipher.setAAD(aad);
       decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
-      runCipher(decipher, [sealed.subarray(NONCE_BYTES, -TAG_BYTES)], plain);
+      runCipher(decipher, [sealed.subarray(NONCE_BYTES, -TAG_BYTES)], plain, memory);
       return plain;
     },
   };

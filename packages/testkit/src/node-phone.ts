@@ -1,6 +1,6 @@
 import { join } from "node:path";
+import { discard } from "@homeward/desktop/buffers";
 import { nodeFiles, nodeNetwork, nodeTransport, openSql } from "@homeward/desktop/device/index";
-import { discard } from "@homeward/desktop/discard";
 import { createEngine, type Ports, systemClock } from "@homeward/engine";
 import { createFakePorts } from "./fakes/ports";
 

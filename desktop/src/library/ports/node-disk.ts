@@ -2,6 +2,7 @@ import fs, { constants, type Stats } from "node:fs";
 import { basename, dirname } from "node:path";
 import { promisify } from "node:util";
 import { nameKey } from "@homeward/protocol";
+import { allocate } from "../../buffers";
 import { systemCode, unlessAbsent } from "../lib/system-errors";
 import type { Disk, FileStat } from ".";
 
@@ -81,7 +82,7 @@ export const nodeDisk: Disk = {
   read: (path, range) =>
     withFile(path, constants.O_RDONLY | NO_FOLLOW, async (fd) => {
       const { offset, length } = range ?? { offset: 0, length: (await fstat(fd)).size };
-      const bytes = Buffer.allocUnsafeSlow(length);
+      const bytes = allocate(length);
       let done = 0;
       while (done < length) {
         const { bytesRead } = await read(fd, bytes, done, length - done, offset + done);

@@ -10,7 +10,7 @@ import {
   Upload,
 } from "@homeward/protocol";
 import { z } from "zod";
-import { discard } from "../../discard";
+import { discard } from "../../buffers";
 import type { DeviceApi } from "../../library";
 import { readBody } from "../body";
 import type { PairedApp, PairedContext } from "../context";
