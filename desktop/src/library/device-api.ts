@@ -3,6 +3,7 @@ import type { Activity } from "./activity";
 import { blobChangesSince, mediaSince } from "./catalog/feeds";
 import { blobStates } from "./content/copies";
 import { readBatch } from "./content/downloads";
+import { findMark } from "./content/marks";
 import type { Drive } from "./drive/drive";
 import { stillReading } from "./drive/failures";
 import { getEntry, listFiles, search } from "./folders/browse";
@@ -81,6 +82,7 @@ export function createDeviceApi(drive: Drive, activity: Activity): DeviceApi {
       exact(async (session) => ({ states: await blobStates(session, hashes, "glance") })),
     verify: (_, { hashes }) =>
       exact(async (session) => ({ states: await blobStates(session, hashes, "reread") })),
+    findMark: (_, { mark }) => exact((session) => findMark(session, mark)),
     revive: (_, { hashes }) =>
       drive.use(({ volume, deletions }) => volume.inTurn(() => deletions.forget(hashes))).then(nothing),
     blobChanges: (_, query) => following(({ catalog }) => blobChangesSince(catalog, query)),

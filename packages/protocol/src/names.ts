@@ -4,6 +4,9 @@ import { MAX_NAME_LENGTH } from "./limits";
 /** Homeward's own folder and hidden files begin so, and no route lists, reads or writes them. */
 export const INTERNAL_PREFIX = ".homeward";
 
+/** The empty file that a device leaves in a folder, to learn whether that folder is part of the library. */
+export const markName = (mark: string) => `${INTERNAL_PREFIX}-mark-${mark}`;
+
 const FORBIDDEN = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|conin\$|conout\$|com[0-9¹²³]|lpt[0-9¹²³]) *(\.|$)/i;
 const BAD_ENDING = /[. ]$/;

@@ -40,6 +40,7 @@ export const JSON_ROUTES = {
   lookUp: route("POST", "/blobs/lookup", content.HashList, content.BlobStates),
   /** `held` only for content that has just been read again from a file outside the trash. */
   verify: route("POST", "/blobs/verify", content.VerifyRequest, content.BlobStates),
+  findMark: route("GET", "/marks", content.MarkQuery, content.MarkAnswer),
   /** Forgets that this content was deleted. */
   revive: route("POST", "/blobs/revive", content.HashList, Empty),
   blobChanges: route("GET", "/blobs/changes", content.FeedQuery, content.BlobChanges),

@@ -1,5 +1,6 @@
 import { statSync, truncateSync, utimesSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { needs } from "@homeward/testkit/needs";
 import { describe, expect, it } from "vitest";
 import { paired } from "../../../test/command";
 import { contentsOf, filesIn, scratchFolder, writeTree } from "../../../test/scratch";
@@ -69,3 +70,23 @@ describe("free-up", () => {
     expect(contentsOf(library)).toEqual(["first", "motion", "still", "xxxxx"]);
   });
 });
+
+describe.runIf(needs("free-up through a mount", { root: true, programs: ["unshare", "mount"] }))(
+  "a mount",
+  () => {
+    it("of a folder inside the library does not make free-up remove the library's own files", async () => {
+      const { device, library, roll } = await backedUp({ "a.jpg": "a", "b.jpg": "b" });
+      const share = join(writeTree(roll, { "share/.keep": "" }), "share");
+      const mount = 'mount --bind "$0" "$1" && shift && exec "$@"';
+      const through = ["unshare", "--mount", "sh", "-c", mount, join(library, "Photos"), share];
+      expect(await device.start(["free-up", roll, "--yes"], { through }).ended).toMatchObject({
+        status: 1,
+        stderr: expect.stringContaining("no backup of itself"),
+      });
+      expect([contentsOf(library), filesIn(roll)]).toEqual([
+        ["a", "b"],
+        ["a.jpg", "b.jpg", "share/.keep"],
+      ]);
+    });
+  },
+);

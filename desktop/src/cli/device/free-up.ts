@@ -6,6 +6,7 @@ import { countOf, formatBytes } from "../format";
 import { fail, report, say } from "../output";
 import { showProgress } from "../progress";
 import { confirm } from "../prompts";
+import { outsideLibrary } from "./mark-check";
 import { countFiles, openRoll, pathsOf } from "./roll";
 import { connect, withEngine } from "./session";
 
@@ -17,6 +18,9 @@ const REASONS: Record<HoldBackReason, string> = {
   only_in_cloud: "its original is not on this computer",
   unreadable: "it cannot be read",
 };
+
+/** A proof may wait minutes on a slow disk, so only asking in between tells that from a computer that has gone. */
+const HEARTBEAT_MS = 3000;
 
 const idsOf = ({ proven }: Proof) => proven.map(({ assetId }) => assetId);
 const onProgress = (done: number, total: number) =>
@@ -41,9 +45,14 @@ export function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
     for (const assetId of roll.census().unsettled.keys()) keep(assetId, "it is still being written");
   }
 
+  let removeProven = async (_assetIds: string[]): Promise<string[]> => [];
+  let heartbeat: NodeJS.Timeout | undefined;
+
   return withEngine(
     async (engine) => {
       await connect(engine);
+      removeProven = async (assetIds) => roll.remove(await outsideLibrary(engine, root, assetIds));
+      heartbeat = setInterval(engine.trust.check, HEARTBEAT_MS).unref();
       await engine.backup.setAlbums([WHOLE_ROLL]);
       await engine.backup.scan();
       const { assets, unreadable } = roll.census();
@@ -75,6 +84,6 @@ export function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
           : "Nothing was removed.",
       );
     },
-    { sql, photos: roll },
-  );
+    { sql, photos: { ...roll, remove: (assetIds) => removeProven(assetIds) } },
+  ).finally(() => clearInterval(heartbeat));
 }

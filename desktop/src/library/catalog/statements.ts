@@ -61,6 +61,7 @@ export function prepareStatements(database: Database) {
     filesAfter: prepare<{ id: number; limit: number }, FileEntry>(
       rows.where(sql<boolean>`id > @id and isFile`).orderBy("id").limit(limit),
     ),
+    usedFolders: prepare<None, { folder: string }>(entries.select("folder").distinct()),
     lockedFolders: prepare<None, FolderEntry & { lock: string }>(rows.where(sql<boolean>`lock is not null`)),
 
     contentBelow: prepare<{ path: string }, { sha256: string; copies: number; size: number }>(

@@ -24,6 +24,7 @@ function probes(folder, name, trashId) {
   return {
     lookUp: each({ hashes }),
     verify: each({ hashes }),
+    findMark: each({ mark: ID }),
     revive: each({ hashes: [sha256] }),
     blobChanges: each({}),
     listMedia: each({}),

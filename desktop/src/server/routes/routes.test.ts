@@ -80,6 +80,7 @@ const nothing = fc.constant({});
 const INPUTS = {
   lookUp: hashes,
   verify: hashes,
+  findMark: loose({ mark: fc.constant(ID) }),
   revive: hashes,
   blobChanges: feed,
   listMedia: feed,

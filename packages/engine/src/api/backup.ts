@@ -94,6 +94,8 @@ export interface ProofOptions {
 export interface FreeUpApi {
   /** What is synced, by the records alone: for a label, never for a decision. */
   estimate(): Promise<{ count: number; bytes: number }>;
+  /** Whether the library has the file `markName(mark)`, for a roll that could be a view of the library itself. */
+  findsMark(mark: string): Promise<boolean>;
   /** Runs the proof and removes nothing: for the confirm step. */
   check(options?: ProofOptions): Promise<Proof>;
   /** Runs the proof afresh, then shows the system's prompt. `removed` is what the system confirmed. */

@@ -117,6 +117,8 @@ export function createFreeUp(runtime: Runtime, link: Link, holdings: Holdings): 
         .where("exact", "=", 1)
         .executeTakeFirstOrThrow(),
 
+    findsMark: async (mark) => (await (await link.client()).call("findMark", { mark })).found,
+
     check: (options = {}) => run(options, async () => true),
 
     async remove(options = {}) {

@@ -15,6 +15,9 @@ export const VerifyRequest = z.object({ hashes: z.array(Sha256).max(MAX_VERIFY_H
 /** In the order asked. */
 export const BlobStates = z.object({ states: z.array(BlobState) });
 
+export const MarkQuery = z.object({ mark: hexBytes(16) });
+export const MarkAnswer = z.object({ found: z.boolean() });
+
 export const PageSize = z.coerce.number().int().min(1).max(MAX_PAGE_ITEMS).default(MAX_PAGE_ITEMS);
 export const FeedQuery = z.object({ since: z.coerce.number().int().min(0).default(0), limit: PageSize });
 /** With another `epoch` than the one that `since` came from, drop everything and ask again from 0. */
