@@ -59,8 +59,12 @@ export async function runProgram(program: Command): Promise<void> {
   for (const command of [program, ...program.commands]) {
     command.exitOverride().configureHelp({ showGlobalOptions: true });
   }
-  // As in `homeward ls | head`.
-  process.stdout.on("error", () => {});
+  // A reader that has left, as in `homeward ls | head`, is no failure and stops no work.
+  process.stderr.on("error", () => {});
+  process.stdout.on("error", (error) => {
+    const { code, message } = describeError(error);
+    if (code !== "EPIPE") fail(`Cannot write to standard output: ${message}`);
+  });
   try {
     await program.parseAsync();
   } catch (error) {

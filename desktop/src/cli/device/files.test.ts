@@ -166,10 +166,20 @@ describe("ls, mkdir, mv and rm", () => {
     expect([readTree(library), await device.names()]).toEqual([tree, ["A"]]);
   });
 
-  it("print control characters as text", async () => {
-    const { device } = await paired();
+  it("print control characters as text, work on when nobody reads, and fail when output is lost", async () => {
+    const { device, library } = await paired();
     const { stderr } = await device.run("put", "evil\x1b[2J\nname");
     expect(stderr).toContain("evil\\u001b[2J\\u000aname");
+
+    const source = scratchFolder({ a: "a" });
+    symlinkSync("a", join(source, "link"));
+    await device.start(["put", source], { through: ["sh", "-c", '"$@" 2>&1 | true', "sh"] }).ended;
+    expect(contentsOf(library)).toEqual(["a"]);
+    const readOnly = ["sh", "-c", '"$@" 1<"$0"', join(source, "a")];
+    expect(await device.start(["ls"], { through: readOnly }).ended).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining("Cannot write"),
+    });
   });
 });
 
