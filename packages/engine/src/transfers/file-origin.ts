@@ -9,6 +9,9 @@ import type { Progress } from "./progress";
 import { type Origin, sourceChanged } from "./task";
 
 const PAGE = 1024;
+/** A date on the wire has a four-digit year, and one that does not would fail its whole batch. */
+const EARLIEST_MS = Date.UTC(1000, 0);
+const LATEST_MS = Date.UTC(9999, 0);
 
 export interface FileSpec {
   uri: string;
@@ -29,7 +32,8 @@ export function fileOrigin({ db, ports: { files } }: Runtime): Origin {
     open: async (job) => specOf(job).uri,
     target(job): UploadTarget {
       const { folder, onClash, modifiedAt, hashed } = specOf(job);
-      const date = new Date(modifiedAt ?? hashed?.modifiedAt ?? 0).toISOString();
+      const time = modifiedAt ?? hashed?.modifiedAt ?? 0;
+      const date = new Date(Math.min(Math.max(time, EARLIEST_MS), LATEST_MS)).toISOString();
       return { kind: "file", folder, name: job.name, modifiedAt: date, onClash };
     },
     async assertUnchanged(job) {

@@ -265,3 +265,11 @@ describe("downloads", () => {
     expect(phone.files.under("/out")).toEqual([]);
   });
 });
+
+test("a file dated beyond the calendar is stored, and fails no other file of its batch", async () => {
+  const phone = await newPhone();
+  const dates = [4e14, -4e14, 0];
+  for (const modifiedAt of dates) await upload(phone, `${modifiedAt}`, `${modifiedAt}`, { modifiedAt });
+  await phone.runOnce();
+  expect((await phone.jobs()).map((job) => job.state)).toEqual(dates.map(() => "done"));
+});
