@@ -137,7 +137,7 @@ describe("backup", () => {
 
   it("L4: stores only the finished file of a video that grows on its way", async () => {
     const { device, library, wire } = await paired({ counted: true });
-    const roll = scratchFolder({ "clip.mp4": seededBytes(60_000_000) });
+    const roll = scratchFolder({ "clip.mp4": seededBytes(20_000_000) });
     const grown = wire.after(5_000_000, () => appendFileSync(join(roll, "clip.mp4"), "the end"));
     expect(await device.ok("backup", roll)).toEqual(counts({ uploaded: 1 }));
     await grown;

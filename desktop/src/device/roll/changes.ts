@@ -1,3 +1,6 @@
+import { mediaTypeOf } from "@homeward/protocol";
+import type { Asset } from "./asset";
+
 /** A burst of events gives one scan, and a long copy one every so often. */
 const GATHER_MS = 250;
 /** A network drive sends no events, nor does a drive that was plugged in again. */
@@ -14,14 +17,21 @@ export class Changes {
   ) {}
 
   /**
-   * Whether something that last changed at that time may still be growing; if so, the listeners hear again later.
-   * Without listeners, nobody would come back for it, so only what changed after `startedAt` is held back.
+   * Whether the asset may still be growing; if so, the listeners hear again later.
+   * Without listeners, nobody would come back for it, so only what changed after `startedAt` is held back,
+   * and a video that has just been written to, since a recorder or a download pauses between writes.
    */
-  isUnsettled(changedAt: number): boolean {
+  isUnsettled({ changedAt, modifiedAt, parts }: Asset): boolean {
     const { settleMs, startedAt } = this.options;
-    if (Math.abs(Date.now() - changedAt) >= settleMs) return false;
+    const isRecent = (time: number) => Math.abs(Date.now() - time) < settleMs;
+    if (!isRecent(changedAt)) return false;
     this.announce(settleMs);
-    return this.listeners.size > 0 || changedAt > startedAt;
+    if (this.listeners.size > 0 || changedAt > startedAt) return true;
+    return (
+      Number.isFinite(startedAt) &&
+      isRecent(modifiedAt) &&
+      mediaTypeOf(parts[0]?.name ?? "")?.kind === "video"
+    );
   }
 
   subscribe(listener: () => void): () => void {

@@ -28,7 +28,7 @@ export const SETTLE_MS = 2000;
 export interface RollOptions {
   /** How long a file must have stood still to be offered. That holds while anyone is subscribed. */
   settleMs?: number;
-  /** With this, it also holds for every file that changes after that time. */
+  /** With this, it also holds for every file that changes after that time, and for a video just written. */
   startedAt?: number;
   /** With this, what cannot be read below an album is counted in the census and does not fail the scan. */
   skipsUnreadable?: boolean;
@@ -105,7 +105,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
           const asset = inspectAsset(folderPath, parts);
           if (!asset) {
             if (hasUnreadableName(name)) throw unreadableName(join(folderPath, name));
-          } else if (changes.isUnsettled(asset.changedAt)) {
+          } else if (changes.isUnsettled(asset)) {
             tally.unsettled.set(id, parts);
           } else {
             tally.assets.set(id, parts);
@@ -159,7 +159,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
       const asset = await reading(id, () => find(id, (folder) => listings.of(folder)));
       lastAsked.delete(id);
       if (!asset) return null;
-      if (changes.isUnsettled(asset.changedAt)) {
+      if (changes.isUnsettled(asset)) {
         census.unsettled.set(id, asset.parts);
         return null;
       }

@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { appendFileSync, readdirSync, renameSync, rmSync, statSync, symlinkSync } from "node:fs";
+import { appendFileSync, readdirSync, renameSync, rmSync, statSync, symlinkSync, utimesSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { filesIn, readTree, scratchFolder, writeTree } from "../../../test/scratch";
@@ -98,11 +98,19 @@ describe("a folder as a camera roll", () => {
 
   it("offers a file that was just copied at once, and holds back one that changes during the run", async () => {
     const root = scratchFolder({ "a.mov": "a" });
+    utimesSync(join(root, "a.mov"), 1e9, 1e9);
     const changedAt = statSync(join(root, "a.mov")).ctimeMs;
     expect(await idsOf(folderRoll(root, { settleMs: 60_000, startedAt: changedAt + 1 }))).toEqual(["a.mov"]);
     const running = folderRoll(root, { settleMs: 60_000, startedAt: changedAt - 1 });
     expect([await idsOf(running), await running.parts("a.mov")]).toEqual([[], null]);
     expect([...running.census().unsettled.keys()]).toEqual(["a.mov"]);
+  });
+
+  it("L4: holds back a video that was written to just before the run, but no photo", async () => {
+    const root = scratchFolder({ "clip.mp4": "start", "a.jpg": "a", "a.mov": "motion" });
+    expect(await idsOf(folderRoll(root, { settleMs: 60_000, startedAt: Date.now() + 1000 }))).toEqual([
+      "a.jpg",
+    ]);
   });
 
   it("L4: tells a subscriber of a new file, and offers it once it has settled", async () => {
