@@ -35,7 +35,7 @@ test.describe("between two network namespaces", () => {
     const [home, library, roll, launcher] = ["home", "library", "roll", "chromium"].map((name) =>
       join(folder, name),
     );
-    const homeward = builtPath("homeward.js");
+    const homeward = builtPath("homeward.cjs");
     const serve = [process.execPath, homeward, "serve", "--library", library, "--no-open", "--json"];
     const code = await startOn(lan.home, serve, { HOMEWARD_HOME: home }).printed(/"code":"(\d{6})"/);
     await mkdir(roll);

@@ -34,6 +34,13 @@ const { outputFiles, metafile } = await build({
   write: false,
 });
 
+const launcher = await build({
+  entryPoints: [join(source, "cli/launch.cts")],
+  outfile: join(outdir, "homeward.cjs"),
+  write: false,
+});
+outputFiles.push(...launcher.outputFiles);
+
 // Renamed into place, so that a running companion never loads half a file.
 await mkdir(outdir, { recursive: true });
 for (const file of outputFiles) {

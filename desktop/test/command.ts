@@ -14,7 +14,7 @@ export function newDevice({ prefix = [], env = {} } = {}) {
     const [program, ...rest] = [
       ...through,
       process.execPath,
-      builtPath("homeward.js"),
+      builtPath("homeward.cjs"),
       ...args,
       ...(json ? ["--json"] : []),
     ];

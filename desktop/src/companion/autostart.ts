@@ -100,7 +100,7 @@ export function autostartThrough({ path, text }: { path: string; text: string })
 export function systemAutostart(serveOptions: string[] = []): Autostart {
   const command = [
     process.execPath,
-    builtPath("homeward.js"),
+    builtPath("homeward.cjs"),
     "serve",
     "--no-open",
     "--quiet",

@@ -140,7 +140,7 @@ export async function spawnTestCompanion(
 ): Promise<TestCompanion & { pid(): number | undefined; kill(): Promise<void> }> {
   const { companion, running } = await manage(options, async ({ library, port, env }) => {
     const flags = ["--library", library, "--host", HOST, "--port", String(port), "--no-open", "--json"];
-    const child = spawn(process.execPath, [builtPath("homeward.js"), "serve", ...flags], {
+    const child = spawn(process.execPath, [builtPath("homeward.cjs"), "serve", ...flags], {
       env: { ...env, ...options.env },
       stdio: ["ignore", "pipe", "inherit"],
     });
