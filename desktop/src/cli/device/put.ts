@@ -47,6 +47,11 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
     if (!jobs.stoppedBy && (await retryLocked(jobs, remote, engine))) await jobs.run(signal);
 
     for (const folder of jobs.stoppedBy ? [] : plan.emptyFolders) {
+      // Each further try would wait for the computer again.
+      if (engine.trust.state.getState().status !== "online") {
+        failures.push(`${shownPath(folder)} was not made, as the computer is out of reach.`);
+        continue;
+      }
       await remote
         .unlocking(() => engine.files.ensureFolder(folder))
         .catch((error) => failures.push(aboutFile(shownPath(folder), describeError(error).message)));

@@ -18,7 +18,7 @@ export interface UploadPlan {
  * A library name for each of a folder's names, in order. The library takes `a.txt` and `A.txt` for one name,
  * so the later gets a number, the same on every run.
  */
-export function distinctNames(names: string[]): string[] {
+function distinctNames(names: string[]): string[] {
   const safe = names.map(safeName);
   const taken = new Set(safe.map(nameKey));
   const copies = new Map<string, number>();

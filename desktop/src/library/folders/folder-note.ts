@@ -25,7 +25,7 @@ export type FolderNote = z.infer<typeof FolderNote>;
 const StoredNote = FolderNote.extend({ version: z.literal(1) });
 
 export const NO_ATTEMPTS = { failedAttempts: 0, lockedUntil: null };
-export const BLANK_NOTE: FolderNote = { color: null, lock: null, ...NO_ATTEMPTS };
+const BLANK_NOTE: FolderNote = { color: null, lock: null, ...NO_ATTEMPTS };
 /** Stands for a note that cannot be read, which may hold a lock. No PIN opens it. */
 export const UNREADABLE_LOCK: Lock = { id: "unreadable", salt: "", pinHash: "" };
 

@@ -17,8 +17,11 @@ const SET_ASIDE_MS = 60_000;
 
 export type DownloadHandler = (job: TransferJob & { sha256: string }, uri: string) => Promise<void>;
 
-/** Whether the whole queue should hold off, as opposed to one job. */
-export const holdsUpQueue = ({ code }: HomewardError) => isConnectionError(code);
+/** The columns that a try changes. */
+function standing(job: JobRow) {
+  const { id, state, bytesDone, destPath, error, errorMessage, attempts, retryAt, outcome, settledAt } = job;
+  return { id, state, bytesDone, destPath, error, errorMessage, attempts, retryAt, outcome, settledAt };
+}
 
 /** Writes down how each try at a job ended, and decides whether and when it is tried again. */
 export class Ledger {
@@ -49,36 +52,13 @@ export class Ledger {
         );
     }
 
-    const columns = ({
-      id,
-      state,
-      bytesDone,
-      destPath,
-      error,
-      errorMessage,
-      attempts,
-      retryAt,
-      outcome,
-      settledAt,
-    }: JobRow) => ({
-      id,
-      state,
-      bytesDone,
-      destPath,
-      error,
-      errorMessage,
-      attempts,
-      retryAt,
-      outcome,
-      settledAt,
-    });
     // A photo that the computer turned out to have was never a transfer, so it leaves no trace in the list.
     const isDuplicate = (job: JobRow) => job.purpose === BACKUP && job.outcome !== "stored";
     const duplicates = done.filter(isDuplicate).map((job) => job.id);
     if (duplicates.length > 0) await db.deleteFrom("jobs").where("id", "in", among(duplicates)).execute();
-    await updateRows(db, "jobs", done.filter((job) => !isDuplicate(job)).map(columns));
+    await updateRows(db, "jobs", done.filter((job) => !isDuplicate(job)).map(standing));
     // The user may have paused or cancelled it meanwhile.
-    await updateRows(db, "jobs", undone.map(columns), "jobs.state = 'queued'");
+    await updateRows(db, "jobs", undone.map(standing), "jobs.state = 'queued'");
 
     for (const job of done) if (job.direction === "up") await this.originOf(job).release(job);
     this.announce([...done, ...undone.filter((job) => job.state === "failed")]);
@@ -133,7 +113,7 @@ export class Ledger {
   /** The job as it should now be stored; nothing where its origin has taken it back. */
   private async afterError(job: JobRow, error: HomewardError): Promise<JobRow[]> {
     const now = this.runtime.ports.clock.now();
-    if (error.code === "cancelled" || holdsUpQueue(error)) return [job];
+    if (error.code === "cancelled" || isConnectionError(error.code)) return [job];
 
     const restarts = this.restarts.get(job.id) ?? 0;
     const isStale = STALE_SOURCE.includes(error.code);

@@ -5,12 +5,13 @@ import type { ServerClient } from "../client/server-client";
 import { onAbort } from "../lib/abort";
 import { coalesce, sleep } from "../lib/async";
 import type { Connection } from "../trust/connection";
+import { isConnectionError } from "../trust/reasons";
 import { downloadBatch } from "./download-batch";
 import { downloadLarge } from "./download-large";
 import { Room } from "./download-target";
 import { hashQueuedFiles } from "./file-origin";
 import { isChunked, type JobResult, type ReadyJob } from "./jobs";
-import { holdsUpQueue, type Ledger } from "./ledger";
+import type { Ledger } from "./ledger";
 import { type Exclusions, nextWork } from "./next-work";
 import type { Progress } from "./progress";
 import { type Slot, Slots } from "./slots";
@@ -193,7 +194,8 @@ export class Runner {
         allSucceeded = results.every((result) => "outcome" in result);
         for (const result of results) {
           if (!("error" in result)) this.noteProgress();
-          else if (holdsUpQueue(result.error) && !stopper.signal.aborted) this.obstacle = result.error.code;
+          else if (isConnectionError(result.error.code) && !stopper.signal.aborted)
+            this.obstacle = result.error.code;
         }
         return this.ledger.record(results, (job) => (isChunked(job) && this.progress.bytesDone(job.id)) || 0);
       })
