@@ -33,7 +33,7 @@ function writeBody(outgoing: ClientRequest, body: Uint8Array, moved: () => void,
 function readBody(incoming: IncomingMessage, declared: number, moved: () => void): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     if (declared > MAX_REPLY_BYTES) throw tooLarge();
-    let buffer = allocate(declared);
+    let buffer: Buffer = allocate(declared);
     let length = 0;
     incoming.on("data", (piece: Buffer) => {
       moved();

@@ -9,7 +9,7 @@ function tooLarge(limit: number): HomewardError {
 }
 
 /** Listens for data rather than iterating: leaving a loop would destroy the socket before the refusal is sent. */
-function collect(stream: IncomingMessage, capacity: number): Promise<Buffer<ArrayBuffer>> {
+function collect(stream: IncomingMessage, capacity: number): Promise<Buffer> {
   const body = allocate(capacity);
   let length = 0;
   return new Promise((resolve, reject) => {

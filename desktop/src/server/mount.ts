@@ -11,6 +11,7 @@ import {
 } from "@homeward/protocol";
 import type { HonoRequest } from "hono";
 import type { z } from "zod";
+import { discard } from "../buffers";
 import { readBody } from "./body";
 import type { Bindings, PairedApp, PairedContext } from "./context";
 
@@ -18,9 +19,11 @@ export function jsonReply(value: unknown, status = 200): Response {
   return new Response(JSON.stringify(value), { status, headers: { "content-type": "application/json" } });
 }
 
-/** On a socket, `bytes` are written as they are, with no copy. */
-export function binaryReply(bytes: Uint8Array): Response {
-  return new Response(bytes as Uint8Array<ArrayBuffer>, {
+/** Frees what was sealed at once, and the reply once it has left. On a socket it is written with no copy. */
+export function sealedReply(c: PairedContext, sealed: Uint8Array, plain: Uint8Array[] = []): Response {
+  plain.forEach(discard);
+  c.env?.outgoing?.once("finish", () => discard(sealed));
+  return new Response(sealed as Uint8Array<ArrayBuffer>, {
     headers: { "content-type": "application/octet-stream" },
   });
 }

@@ -56,7 +56,8 @@ const SLICE_BYTES = 64 * 1024;
 export interface Memory {
   /** It need not be zeroed, since every byte is overwritten. */
   allocate(length: number): Uint8Array;
-  discard?(bytes: Uint8Array): void;
+  /** Copies a piece that is not needed afterwards, and gives its length. */
+  drain(piece: Uint8Array, target: Uint8Array, offset: number): number;
 }
 
 function runCipher(cipher: Cipher, pieces: Uint8Array[], output: Uint8Array, memory: Memory): void {
@@ -64,9 +65,7 @@ function runCipher(cipher: Cipher, pieces: Uint8Array[], output: Uint8Array, mem
   for (const piece of pieces) {
     for (let start = 0; start < piece.length; start += SLICE_BYTES) {
       const slice = cipher.update(piece.subarray(start, start + SLICE_BYTES));
-      output.set(slice, written);
-      written += slice.length;
-      memory.discard?.(slice);
+      written += memory.drain(slice, output, written);
     }
   }
   cipher.final();
@@ -74,7 +73,13 @@ function runCipher(cipher: Cipher, pieces: Uint8Array[], output: Uint8Array, mem
 
 export function nodeStyleCrypto(
   api: NodeStyleCrypto,
-  memory: Memory = { allocate: (length) => new Uint8Array(length) },
+  memory: Memory = {
+    allocate: (length) => new Uint8Array(length),
+    drain(piece, target, offset) {
+      target.set(piece, offset);
+      return piece.length;
+    },
+  },
 ): Crypto {
   return {
     randomBytes: (length) => api.randomBytes(length),

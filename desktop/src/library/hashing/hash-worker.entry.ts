@@ -1,8 +1,8 @@
 import { createHash, type Hash } from "node:crypto";
 import { closeSync, openSync, readSync } from "node:fs";
-import { parentPort } from "node:worker_threads";
+import { answerRequests } from "../../thread";
 import type { ByteRange } from "../ports";
-import type { HashReply, HashRequest } from "./messages";
+import type { HashRequest } from "./messages";
 
 const running = new Map<number, Hash>();
 const block = Buffer.allocUnsafeSlow(256 * 1024);
@@ -35,13 +35,4 @@ function answer(request: HashRequest): string {
   return "";
 }
 
-parentPort?.on("message", (request: HashRequest) => {
-  let reply: HashReply;
-  try {
-    reply = { value: answer(request) };
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    reply = { failure: { message, code } };
-  }
-  parentPort?.postMessage(reply);
-});
+answerRequests(answer);

@@ -2,12 +2,12 @@ import { MAX_SEALED_CHUNK_BYTES, parse, Sha256, sealFrame, ThumbnailRequest } fr
 import type { Thumbnails } from "../../library/thumbnails";
 import { readBody } from "../body";
 import type { PairedApp } from "../context";
-import { binaryReply, jsonReply, mountBinary, readInput } from "../mount";
+import { jsonReply, mountBinary, readInput, sealedReply } from "../mount";
 
 export function mountThumbnailRoutes(app: PairedApp, thumbnails: Thumbnails): void {
   mountBinary(app, "thumbnails", async (c) => {
     const { hashes, size } = await readInput(c, ThumbnailRequest);
-    return binaryReply(await sealFrame(c.var.sealer, await thumbnails.get(c.var.caller, hashes, size)));
+    return sealedReply(c, await sealFrame(c.var.sealer, await thumbnails.get(c.var.caller, hashes, size)));
   });
 
   mountBinary(app, "putPoster", async (c) => {

@@ -14,7 +14,7 @@ import { discard } from "../../buffers";
 import type { DeviceApi } from "../../library";
 import { readBody } from "../body";
 import type { PairedApp, PairedContext } from "../context";
-import { binaryReply, jsonReply, mountBinary, readInput } from "../mount";
+import { jsonReply, mountBinary, readInput, sealedReply } from "../mount";
 import { BodySlots } from "./body-slots";
 
 const ChunkAddress = z.object({
@@ -24,13 +24,6 @@ const ChunkAddress = z.object({
     .regex(/^\d{1,15}$/, "expected a chunk number")
     .transform(Number),
 });
-
-/** Frees what was sealed at once, and the reply once it has left. */
-function sealedReply(c: PairedContext, sealed: Uint8Array, plain: Uint8Array[]): Response {
-  plain.forEach(discard);
-  c.env?.outgoing?.once("finish", () => discard(sealed));
-  return binaryReply(sealed);
-}
 
 /** Chunks and batches, in both directions. */
 export function mountTransferRoutes(app: PairedApp, device: DeviceApi): void {
