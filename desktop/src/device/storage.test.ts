@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { mkdirSync, readdirSync, statSync, utimesSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, it } from "vitest";
@@ -94,6 +95,15 @@ describe("KeyValue", () => {
       }),
     );
     expect(readdirSync(folder)).toHaveLength(5);
+  });
+
+  it("clears the draft of a command that was killed, and not of one that runs", async () => {
+    const [ended, running] = [spawnSync(process.execPath, ["--version"]), process].map(
+      ({ pid }) => `${pid}-a.draft`,
+    );
+    const folder = scratchFolder({ [ended]: "", [running]: "" });
+    await folderKeyValue(folder).get("a");
+    expect(readdirSync(folder)).toEqual([running]);
   });
 
   it("rejects when it cannot be read, rather than say that nothing is there", async () => {
