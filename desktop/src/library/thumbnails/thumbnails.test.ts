@@ -90,7 +90,7 @@ async function setUp({ prepare = undefined, ...options } = {}) {
 }
 
 describe("pictures", () => {
-  it("are upright, of the agreed sizes, and free of metadata", async () => {
+  it("F3: are upright, of the agreed sizes, and free of metadata", async () => {
     const { add, picture } = await setUp();
     const redLeft = [{ input: await flat("red", 1500, 1500).png().toBuffer(), left: 0, top: 0 }];
     const sideways = flat("blue", 3000, 1500).composite(redLeft).withMetadata({ orientation: 6 });
@@ -160,7 +160,7 @@ describe("pictures", () => {
 describe.runIf(needs("thumbnails of the samples", { samples: true, programs: ["ffmpeg"] }))(
   "the samples",
   () => {
-    it("each get an upright thumbnail", async () => {
+    it("F3: each get an upright thumbnail", async () => {
       const { picture } = await setUp({
         prepare: (root) => cp(join(samplesFolder, "media"), root, { recursive: true }),
       });
@@ -201,7 +201,7 @@ describe("the order of work", () => {
     await eventually(() => expect(renderer.jobs).toEqual([asked, unasked]));
   });
 
-  it("tries an undecodable file once, and one that kills the decoder three times", async () => {
+  it("F3: tries an undecodable file once, and one that kills the decoder three times", async () => {
     const renderer = scriptedRenderer(({ path }) => ({
       outcome: path.endsWith("bad.jpg") ? "undecodable" : "failed",
     }));

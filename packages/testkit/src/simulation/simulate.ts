@@ -4,7 +4,7 @@ import { ACTIONS } from "./actions";
 import type { Phone } from "./phone";
 import { contentHash, partHashes, VAULT } from "./promises";
 import { CALM, LONGEST_DELAY_MS } from "./wire";
-import { OWNER, World } from "./world";
+import { World } from "./world";
 
 const STEPS = 60;
 const ALL = { offset: 0, limit: 10_000 };
@@ -31,7 +31,8 @@ async function checkPhone({ promises }: World, phone: Phone): Promise<void> {
   }
 }
 
-async function check(world: World): Promise<void> {
+/** Throws every promise that has been broken. */
+export async function check(world: World): Promise<void> {
   const { promises, computer, wire } = world;
   promises.checkDisk();
   promises.require(!wire.neighbour?.log.length, "4: another companion was sent a request");
@@ -138,18 +139,7 @@ export async function simulate(seed: number) {
   const world = new World(seed);
   const log: string[] = [];
   try {
-    await world.computer.start();
-    const device = world.computer.running?.library.device;
-    if (device) {
-      await world.clock.finish(
-        device.createFolder(OWNER, { parent: "", name: VAULT, color: null, fromTree: false }, ""),
-      );
-      await world.clock.finish(device.setPin(OWNER, { path: VAULT, pin: "1234" }, ""));
-    }
-    for (const phone of world.phones) {
-      await phone.start();
-      await world.pair(phone);
-    }
+    await world.begin();
     for (let count = 0; count < STEPS; count++) {
       await step(world, log);
       await check(world);
@@ -164,7 +154,6 @@ export async function simulate(seed: number) {
       { cause: error },
     );
   } finally {
-    for (const phone of world.phones) phone.kill();
-    world.computer.kill();
+    world.end();
   }
 }

@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { simulate } from "./simulate";
 
-const SEEDS = Array.from({ length: 25 }, (_, index) => index + 1);
+const ONCE_FAILED = [352, 1462, 1508];
+const SEEDS = [...Array.from({ length: 17 }, (_, index) => index + 1), ...ONCE_FAILED];
 const totals = { stored: 0, chunked: 0, freed: 0 };
 
 test.each(SEEDS)("seed %i keeps every promise and converges", async (seed) => {

@@ -2,7 +2,7 @@ import { DEFAULT_PORT, HomewardError } from "@homeward/protocol";
 import { FakeClock } from "../fakes/clock";
 import { Computer } from "./computer";
 import { Phone } from "./phone";
-import { Promises } from "./promises";
+import { Promises, VAULT } from "./promises";
 import { Random } from "./random";
 import { Wire } from "./wire";
 
@@ -36,6 +36,28 @@ export class World {
       (name) => new Phone(name, this.clock, this.wire, (assets) => this.promises.beforeRemoval(assets)),
     );
     this.advertise();
+  }
+
+  /** Starts the computer, locks a folder there, and pairs the phones. */
+  async begin(): Promise<void> {
+    const { clock, computer } = this;
+    await computer.start();
+    const device = computer.running?.library.device;
+    if (device) {
+      await clock.finish(
+        device.createFolder(OWNER, { parent: "", name: VAULT, color: null, fromTree: false }, ""),
+      );
+      await clock.finish(device.setPin(OWNER, { path: VAULT, pin: "1234" }, ""));
+    }
+    for (const phone of this.phones) {
+      await phone.start();
+      await this.pair(phone);
+    }
+  }
+
+  end(): void {
+    for (const phone of this.phones) phone.kill();
+    this.computer.kill();
   }
 
   advertise(): void {
