@@ -1,4 +1,4 @@
-import { HomewardError, sha256Hex } from "@homeward/protocol";
+import { CHUNK_BYTES, HomewardError, sha256Hex } from "@homeward/protocol";
 import { forEachLimited } from "../lib/async";
 import { DownloadTarget, type Room, wrongContent } from "./download-target";
 import type { JobResult, ReadyJob } from "./jobs";
@@ -45,6 +45,7 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
   await room.within(wanted[0].target.folderUri, bytesWanted, async () => {
     const asked = wanted.map(({ job }) => ({ path: job.sourcePath, sha256: job.sha256 }));
     const answers = await withChunkRetries(() => client.downloadBatch(asked, { signal }));
+    task.slot.leaveLink(bytesWanted > CHUNK_BYTES / 4);
     const arrived = wanted.map((item, index) => ({ ...item, ...answers[index] }));
     await forEachFile(arrived, async ({ job, target, meta, bytes }) => {
       if (meta?.error) throw HomewardError.fromBody(meta.error);
@@ -61,6 +62,6 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
     // The files are views into one frame.
     if (answers[0]) task.ports.discard?.(answers[0].bytes);
   });
-  task.slot.release(wanted.length);
+  task.slot.release();
   return results;
 }

@@ -8,21 +8,25 @@ const FEWEST = 3;
  * where they cause losses, hold up browsing, and are all sent again after a crash.
  */
 const REQUEST_TARGET_MS = 400;
-/** Allowed for each file of a batch, since time spent flushing is no time on the link. */
-const FLUSH_MS = 5;
 
 export interface Slot {
-  /** @param files how many files' content the slot carried. With none, it says nothing of the link's speed. */
-  release(files?: number): void;
+  /**
+   * From now on the slot waits on a disk and not on the link, so another may take its place there.
+   * @param timed whether it has just carried a chunk's worth, and so says something of the link's speed.
+   */
+  leaveLink(timed: boolean): void;
+  release(): void;
 }
 
 /**
  * The window that all transfers share. A slot is leave to hold one chunk or batch in memory and in flight.
- * It starts small and grows with throughput; the lowest rank is served first.
+ * There are eight. How many of them may be on the link starts small and grows with throughput;
+ * the lowest rank is served first.
  */
 export class Slots {
   private size = FEWEST;
   private taken = 0;
+  private onLink = 0;
   private readonly waiting: { rank(): number; grant(slot: Slot): void }[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -41,7 +45,7 @@ export class Slots {
   }
 
   private serve(): void {
-    while (this.taken < this.size && this.waiting.length > 0) {
+    while (this.onLink < this.size && this.taken < WINDOW_CHUNKS && this.waiting.length > 0) {
       const first = this.waiting.reduce((best, other) => (other.rank() < best.rank() ? other : best));
       this.waiting.splice(this.waiting.indexOf(first), 1);
       first.grant(this.take());
@@ -50,21 +54,27 @@ export class Slots {
 
   private take(): Slot {
     this.taken++;
+    this.onLink++;
     const takenAt = this.clock.now();
     const sizeThen = this.size;
-    let released = false;
+    let stage: "link" | "disk" | "released" = "link";
+    // Not at once: the file that gave the slot back gets to ask for its next chunk first.
+    const serveSoon = () => void Promise.resolve().then(() => this.serve());
+    const leaveLink = (timed: boolean) => {
+      if (stage !== "link") return;
+      stage = "disk";
+      this.onLink--;
+      const fitting = Math.round((sizeThen * REQUEST_TARGET_MS) / Math.max(1, this.clock.now() - takenAt));
+      if (timed) this.size = Math.min(WINDOW_CHUNKS, Math.max(FEWEST, fitting));
+      serveSoon();
+    };
     return {
-      release: (files = 0) => {
-        if (released) return;
-        released = true;
-        this.taken--;
-        if (files > 0) {
-          const targetMs = REQUEST_TARGET_MS + files * FLUSH_MS;
-          const fitting = Math.round((sizeThen * targetMs) / Math.max(1, this.clock.now() - takenAt));
-          this.size = Math.min(WINDOW_CHUNKS, Math.max(FEWEST, fitting));
-        }
-        // Not at once: the file that gave the slot back gets to ask for its next chunk first.
-        void Promise.resolve().then(() => this.serve());
+      leaveLink,
+      release: () => {
+        leaveLink(false);
+        if (stage === "disk") this.taken--;
+        stage = "released";
+        serveSoon();
       },
     };
   }

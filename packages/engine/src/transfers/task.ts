@@ -59,7 +59,11 @@ export async function withChunkRetries<T>(move: () => Promise<T>): Promise<T> {
  * Moves the chunks with those rising indexes side by side, each in a slot, never more than the window past
  * the lowest unfinished one. After a failure it starts no more, and lets the others end.
  */
-export async function moveChunks(task: Task, indexes: number[], move: (index: number) => Promise<void>) {
+export async function moveChunks(
+  task: Task,
+  indexes: number[],
+  move: (index: number, slot: Slot) => Promise<void>,
+) {
   const moving = new Map<number, Promise<void>>();
   const errors: unknown[] = [];
   let held: Slot | null = task.slot;
@@ -71,8 +75,8 @@ export async function moveChunks(task: Task, indexes: number[], move: (index: nu
       slot.release();
       break;
     }
-    const finished = move(index).then(
-      () => slot.release(1),
+    const finished = move(index, slot).then(
+      () => slot.release(),
       (error) => {
         errors.push(error);
         slot.release();

@@ -4,6 +4,7 @@ import { BACKUP, type JobResult, type ReadyJob } from "./jobs";
 import { type Origin, sourceChanged, type Task, withChunkRetries } from "./task";
 
 const READS_AT_ONCE = 8;
+const MANY_FILES = 5;
 
 function resultOf(job: ReadyJob, answer: BatchResult | undefined): JobResult {
   if (!answer)
@@ -15,6 +16,8 @@ function resultOf(job: ReadyJob, answer: BatchResult | undefined): JobResult {
 /** Files of one origin that fit one chunk together. Content that the computer has is not read or sent. */
 export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], freeBytes: number) {
   const { client, signal } = task;
+  // Such a batch spends most of its time being flushed on the computer.
+  if (jobs.length >= MANY_FILES) task.slot.leaveLink(false);
   const record = origin.expectAnswers();
   const describe = (job: ReadyJob): Upload => ({
     sha256: job.sha256,
@@ -75,7 +78,8 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
       results.push(resultOf(job, answers[index]));
     });
   }
-  task.slot.release(sent.length);
+  task.slot.leaveLink(sent.length > 0);
+  task.slot.release();
   await record(results);
   return results;
 }

@@ -1,4 +1,4 @@
-import { chunkCount, chunkRange, HomewardError, type Placement } from "@homeward/protocol";
+import { CHUNK_BYTES, chunkCount, chunkRange, HomewardError, type Placement } from "@homeward/protocol";
 import type { JobResult, ReadyJob } from "./jobs";
 import { moveChunks, type Origin, range, sourceChanged, type Task, withChunkRetries } from "./task";
 
@@ -34,11 +34,12 @@ export async function uploadLarge(task: Task, origin: Origin, job: ReadyJob): Pr
     .then((uri) => task.ports.files.openRead(uri))
     .catch(unreadable);
   try {
-    await moveChunks(task, missing, async (index) => {
+    await moveChunks(task, missing, async (index, slot) => {
       const { offset, length } = chunkRange(sizeBytes, index);
       const bytes = await reader.read(offset, length).catch(unreadable);
       if (bytes.length !== length) throw sourceChanged(job);
       await withChunkRetries(() => client.putChunk(id, index, bytes, { signal }));
+      slot.leaveLink(length === CHUNK_BYTES);
       task.ports.discard?.(bytes);
       bytesDone += length;
       task.progress(job, bytesDone, length);
