@@ -1,5 +1,5 @@
-import { CHUNK_BYTES, WINDOW_CHUNKS } from "@homeward/protocol";
-import { hashOf, seededBytes } from "@homeward/testkit";
+import { CHUNK_BYTES, totalLength, WINDOW_CHUNKS } from "@homeward/protocol";
+import { createFakePorts, hashOf, seededBytes } from "@homeward/testkit";
 import { describe, expect, test } from "vitest";
 import { chunksOf, MINUTE, newPhone, SECOND, sentChunks } from "../../test/phone";
 
@@ -139,6 +139,42 @@ describe.each(directions)("$direction", ({ queue, route, batch, arrived }) => {
     expect(phone.server.requests(batch).length).toBeLessThan(20);
     expect(arrived(phone, "599.txt")).toBe(hashOf(seededBytes(100, 599)));
   });
+});
+
+test("with the phone's settings, no step handles more than a chunk and at most 32 MiB is in flight", async () => {
+  const ports = createFakePorts();
+  const { crypto, transport } = ports;
+  const seen = { step: 0, inFlight: 0, mostInFlight: 0 };
+  const note = (length) => Object.assign(seen, { step: Math.max(seen.step, length) });
+  ports.crypto = {
+    ...crypto,
+    encrypt: (key, nonce, aad, pieces) =>
+      note(totalLength(pieces)) && crypto.encrypt(key, nonce, aad, pieces),
+    decrypt: (key, aad, sealed) => note(sealed.length) && crypto.decrypt(key, aad, sealed),
+  };
+  ports.transport = {
+    ...transport,
+    request(request) {
+      const bytes =
+        request.method === "GET" && request.path.includes("/chunks/")
+          ? CHUNK_BYTES
+          : (request.body?.length ?? 0);
+      seen.inFlight += bytes;
+      seen.mostInFlight = Math.max(seen.mostInFlight, seen.inFlight);
+      return transport
+        .request(request)
+        .finally(() => Object.assign(seen, { inFlight: seen.inFlight - bytes }));
+    },
+  };
+  const phone = await newPhone({ ports });
+  phone.server.latencyMs = 10;
+  await download(phone, "down", chunksOf(6));
+  for (let file = 0; file < 60; file++) await upload(phone, `${file}`, seededBytes(300_000, file));
+  phone.photos.add({ bytes: chunksOf(12) });
+  await phone.runOnce();
+  const chunks = (bytes) => Math.round((10 * bytes) / CHUNK_BYTES) / 10;
+  expect([chunks(seen.step), chunks(seen.mostInFlight)]).toEqual([1, WINDOW_CHUNKS]);
+  expect(await phone.jobs("done")).toHaveLength(62);
 });
 
 describe("uploads", () => {
