@@ -2,8 +2,8 @@ import Sqlite from "better-sqlite3";
 import { expect, it } from "vitest";
 import { Catalog } from "./catalog";
 
-/** `state` has one row. A search for part of a name reads every entry, and the search for a mark every folder. */
-const MAY_SCAN = ["state", "setCursor", "setComplete", "search", "usedFolders"];
+/** `state` has one row, and a search for part of a name has to read them all. */
+const MAY_SCAN = ["state", "setCursor", "setComplete", "search"];
 
 it("answers every query from an index, so that its cost does not grow with the library", () => {
   const database = new Sqlite(":memory:");

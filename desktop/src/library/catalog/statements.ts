@@ -61,7 +61,9 @@ export function prepareStatements(database: Database) {
     filesAfter: prepare<{ id: number; limit: number }, FileEntry>(
       rows.where(sql<boolean>`id > @id and isFile`).orderBy("id").limit(limit),
     ),
-    usedFolders: prepare<None, { folder: string }>(entries.select("folder").distinct()),
+    folderAfter: prepare<{ folder: string }, { folder: string }>(
+      entries.select("folder").where(sql<boolean>`folder > @folder`).orderBy("folder").limit(sql.lit(1)),
+    ),
     lockedFolders: prepare<None, FolderEntry & { lock: string }>(rows.where(sql<boolean>`lock is not null`)),
 
     contentBelow: prepare<{ path: string }, { sha256: string; copies: number; size: number }>(
