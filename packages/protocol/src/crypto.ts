@@ -49,8 +49,11 @@ export interface NodeStyleCrypto {
   ): Cipher & { setAuthTag(tag: Uint8Array): unknown };
 }
 
-/** Slices that stay in the processor's cache run twice as fast as one call over a whole chunk. */
-const SLICE_BYTES = 64 * 1024;
+/**
+ * Slices that stay in the processor's cache run twice as fast as one call over a whole chunk. Buffers that lie
+ * a whole number of pages apart are slow to copy on AMD processors, so the size is no multiple of 4 KiB.
+ */
+const SLICE_BYTES = 62 * 1024;
 
 /** For a platform that manages large buffers better than its collector does. */
 export interface Memory {
