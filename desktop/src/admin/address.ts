@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { folderStorage, stored } from "../trust/storage";
 
 const AdminAddress = z.object({ origin: z.string(), token: z.string() });

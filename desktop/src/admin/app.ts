@@ -1,7 +1,7 @@
 import { timingSafeEqual } from "node:crypto";
 import { HomewardError, LibraryPath } from "@homeward/protocol";
 import { Hono } from "hono";
-import { z } from "zod";
+import * as z from "zod";
 import type { PairedEnv } from "../server/context";
 import { errorReply, jsonReply, readInput } from "../server/mount";
 import type { AdminApi, AdminInput, AdminName } from "./api";

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { encodeJson, INTERNAL_PREFIX } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { readStored } from "./lib/stored-json";
 import { unlessAbsent } from "./lib/system-errors";
 import { randomToken } from "./lib/tokens";

@@ -10,7 +10,7 @@ import {
   type RouteReply,
 } from "@homeward/protocol";
 import type { HonoRequest } from "hono";
-import type { z } from "zod";
+import type * as z from "zod";
 import { discard } from "../buffers";
 import { readBody } from "./body";
 import type { Bindings, PairedApp, PairedContext } from "./context";

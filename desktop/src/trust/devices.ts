@@ -9,7 +9,7 @@ import {
   Sha256,
   sha256Hex,
 } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import type { PairedDevice } from "../admin/api";
 import type { Clock } from "../library/ports";
 import { type Storage, stored } from "./storage";

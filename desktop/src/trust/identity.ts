@@ -1,6 +1,6 @@
 import { X509Certificate } from "node:crypto";
 import { readIdentity, ServerId } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { type Storage, stored } from "./storage";
 
 const SavedIdentity = z.object({ serverId: ServerId, certificate: z.string(), privateKey: z.string() });

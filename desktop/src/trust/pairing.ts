@@ -13,7 +13,7 @@ import {
   type PairReply,
   type PairRequest,
 } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import type { PairingState, ShownCode } from "../admin/api";
 import type { Clock } from "../library/ports";
 import type { Devices } from "./devices";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { isPrivateAddress } from "./addresses";
 import { Os, ServerId } from "./schemas/values";
 

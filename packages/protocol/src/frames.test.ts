@@ -1,7 +1,7 @@
 import * as crypto from "node:crypto";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 import {
   CHUNK_BYTES,
   chunkCount,

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "zod";
 import * as content from "./schemas/content";
 import * as files from "./schemas/files";
 import * as transfers from "./schemas/transfers";

@@ -1,5 +1,5 @@
 import { encodeJson } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { readStored } from "../lib/stored-json";
 import { unlessAbsent } from "../lib/system-errors";
 import { isDiskFull } from "./failures";

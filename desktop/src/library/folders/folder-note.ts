@@ -1,5 +1,5 @@
 import { encodeJson, FolderColor, INTERNAL_PREFIX, joinPath } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { type FolderEntry, pathOf } from "../catalog/tables";
 import type { Core } from "../core";
 import { rewriteOwnFile } from "../drive/place";

@@ -1,6 +1,6 @@
 import { encodeJson, INTERNAL_PREFIX, isWithin, parentPath, TrashItem } from "@homeward/protocol";
 import pLimit from "p-limit";
-import { z } from "zod";
+import * as z from "zod";
 import type { FolderLock } from "../catalog/catalog";
 import { rewriteOwnFile } from "../drive/place";
 import type { Volume } from "../drive/volume";

@@ -7,7 +7,7 @@ import {
   Upload,
   WINDOW_CHUNKS,
 } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import type { Core } from "../core";
 import { KeyedQueue } from "../lib/keyed-queue";
 import { readStored } from "../lib/stored-json";

@@ -1,5 +1,5 @@
 import { BLOB_STATUS, JSON_ROUTES, parse, Sha256, TransferId } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import type { JsonHandlers, Library, LibraryRouteName } from "../../library";
 import type { PairedApp } from "../context";
 import { mountBinary, mountJson } from "../mount";

@@ -1,7 +1,7 @@
 import { BINARY_ROUTES, JSON_ROUTES, openFrame, sealFrame } from "@homeward/protocol";
 import { hashOf } from "@homeward/testkit/bytes";
 import { expect, it } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 import { ID, memoryLibrary, toBackup, toFolder, toPart, uploadOf } from "../../../test/library";
 import { appFor, request, sealer } from "../../../test/library-app";
 

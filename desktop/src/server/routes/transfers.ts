@@ -9,7 +9,7 @@ import {
   TransferId,
   Upload,
 } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { discard } from "../../buffers";
 import type { DeviceApi } from "../../library";
 import { readBody } from "../body";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import type { Watchable } from "./store";
 
 /** A stored value that is missing or not understood reads as its default. */

@@ -1,5 +1,5 @@
 import { type DeviceCredentials, Os } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import type { TrustedServer } from "../api";
 import type { Ports } from "../ports";
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { MAX_LOOKUP_HASHES, MAX_PAGE_ITEMS, MAX_THUMBNAILS, MAX_VERIFY_HASHES } from "../limits";
 import { Count, hexBytes, LibraryPath, MediaFacts, PartRole, Sha256 } from "./values";
 

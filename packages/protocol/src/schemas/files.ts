@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { PageSize } from "./content";
 import { Count, FolderColor, hexBytes, Instant, LibraryPath, Pin, RawName, Sha256 } from "./values";
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { ErrorBody } from "../errors";
 import { MAX_BATCH_FILES } from "../limits";
 import { Count, hexBytes, Instant, LibraryPath, MediaFacts, PartRole, RawName, Sha256 } from "./values";

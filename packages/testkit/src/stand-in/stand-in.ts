@@ -20,7 +20,7 @@ import {
   parseJson,
   UNLOCK_HEADER,
 } from "@homeward/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { testCrypto } from "../bytes";
 import { contentRoutes, createPictures } from "./content-routes";
 import { type Fault, Faults, flipOneBit, type LoggedRequest } from "./faults";
