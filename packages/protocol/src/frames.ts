@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { SEAL_OVERHEAD, type Sealer } from "./chunks";
 import { totalLength } from "./crypto";
 import { type ErrorCode, encodeJson, HomewardError, parseJson } from "./errors";
@@ -32,6 +32,11 @@ export function encodeFrame<Meta>(items: FrameItem<Meta>[]): Uint8Array[] {
   return [prefix, header, ...contents];
 }
 
+const headerOf = (meta: z.ZodType) =>
+  z.array(z.object({ meta, length: z.int().min(0).max(CHUNK_BYTES) })).max(MAX_BATCH_FILES);
+/** A schema is compiled when it is first used, which costs more than reading a header. */
+const headers = new WeakMap<z.ZodType, ReturnType<typeof headerOf>>();
+
 /** The items' bytes are views into `frame`. */
 export function decodeFrame<Meta>(
   meta: z.ZodType<Meta>,
@@ -44,7 +49,8 @@ export function decodeFrame<Meta>(
   if (headerBytes > MAX_FRAME_HEADER_BYTES || offset > frame.length) {
     throw new HomewardError(code, "The batch's header is longer than allowed or than the batch.");
   }
-  const Header = z.array(z.object({ meta, length: z.int().min(0).max(CHUNK_BYTES) })).max(MAX_BATCH_FILES);
+  const Header = headers.get(meta) ?? headerOf(meta);
+  headers.set(meta, Header);
   const items = parseJson(Header, frame.subarray(LENGTH_BYTES, offset), code).map((item) => {
     offset += item.length;
     return { meta: item.meta as Meta, bytes: frame.subarray(offset - item.length, offset) };
