@@ -20,6 +20,9 @@ nowhere.close();
 /** Whether another thread can use it with no copy. */
 export const isShared = (bytes: Uint8Array) => bytes.buffer instanceof SharedArrayBuffer;
 
+/** A message copies the whole buffer behind a view, unless that is shared. */
+export const forThread = (bytes: Uint8Array) => (isShared(bytes) ? bytes : new Uint8Array(bytes));
+
 /** Not zeroed: it may hold an earlier chunk, so every byte must be written before any is read. */
 export function allocate(length: number): Buffer {
   if (length < POOLED_FROM_BYTES || length > CAPACITY) return Buffer.allocUnsafeSlow(length);
@@ -36,11 +39,15 @@ export function discard({ buffer }: Uint8Array): void {
   } else if (buffer.byteLength > Buffer.poolSize) nowhere.postMessage(null, [buffer]);
 }
 
+export function copyInto(target: Uint8Array, offset: number, piece: Uint8Array): void {
+  // Into shared memory `set` copies a byte at a time.
+  if (piece.length > 0) Buffer.from(target.buffer, target.byteOffset + offset, piece.length).fill(piece);
+}
+
 /** Copies a piece that a socket or a cipher has delivered into `target`, and is done with it. */
 export function drain(piece: Uint8Array, target: Uint8Array, offset: number): number {
   const { length } = piece;
-  // Into shared memory `set` copies a byte at a time.
-  if (length > 0) Buffer.from(target.buffer, target.byteOffset + offset, length).fill(piece);
+  copyInto(target, offset, piece);
   if (length === piece.buffer.byteLength) discard(piece);
   return length;
 }

@@ -206,7 +206,7 @@ export class MemoryDisk {
         this.hashed.push(path);
         return sha256(fileAt(top(), path).bytes);
       },
-      ofWritten: async (_, bytes) => sha256(bytes),
+      ofBytes: async (bytes) => sha256(bytes),
       close: async () => {},
     };
   }

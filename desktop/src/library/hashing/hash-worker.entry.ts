@@ -23,6 +23,7 @@ function feed(hash: Hash, path: string, { offset, length }: ByteRange): Hash {
 }
 
 function answer(request: HashRequest): string {
+  if (request.kind === "bytes") return createHash("sha256").update(request.bytes).digest("hex");
   if (request.kind === "file") {
     return feed(createHash("sha256"), request.path, { offset: 0, length: Infinity }).digest("hex");
   }

@@ -1,15 +1,12 @@
-import { createHash } from "node:crypto";
+import { forThread } from "../../buffers";
 import { Thread } from "../../thread";
 import type { Hashing } from "../ports";
 import type { HashRequest } from "./messages";
 
-/** Below this, asking another thread costs more than the hash. */
-const INLINE_BYTES = 64 * 1024;
-
 const hashThread = () => new Thread<HashRequest, string>("hash-worker.js");
 
 /** What is arriving has a thread of its own, so that reading a large file never holds it up. */
-export function workerHashing(fileThreads = 2): Hashing {
+export function workerHashing(fileThreads = 2): Hashing & { prepare(): void } {
   const streaming = hashThread();
   const readers = Array.from({ length: fileThreads }, () => hashThread());
   let lastStream = 0;
@@ -27,10 +24,8 @@ export function workerHashing(fileThreads = 2): Hashing {
     },
     ofFile: (path) =>
       readers.reduce((best, reader) => (reader.load < best.load ? reader : best)).ask({ kind: "file", path }),
-    ofWritten: async (path, bytes) =>
-      bytes.length <= INLINE_BYTES
-        ? createHash("sha256").update(bytes).digest("hex")
-        : streaming.ask({ kind: "file", path }),
+    ofBytes: (bytes) => streaming.ask({ kind: "bytes", bytes: forThread(bytes) }),
+    prepare: () => readers.forEach((reader) => void reader.prepare()),
     close: async () => void (await Promise.all([streaming, ...readers].map((thread) => thread.close()))),
   };
 }

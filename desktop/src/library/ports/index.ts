@@ -72,8 +72,7 @@ export interface Hashing {
   /** For a file that is still being written. */
   start(path: string): RunningHash;
   ofFile(path: string): Promise<string>;
-  /** Of a file that has just been written with `bytes`, by whichever of the two is cheaper. */
-  ofWritten(path: string, bytes: Uint8Array): Promise<string>;
+  ofBytes(bytes: Uint8Array): Promise<string>;
   close(): Promise<void>;
 }
 

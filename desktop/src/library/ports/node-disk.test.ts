@@ -18,6 +18,16 @@ vi.mock("node:fs", async (original) => {
   return { ...fs, fsync, default: { ...fs, fsync } };
 });
 
+// The steps are taken on this thread, where their flushes can be seen.
+vi.mock("../../thread", async () => {
+  const { takeStep } = await import("./disk-steps");
+  return {
+    Thread: class {
+      ask = takeStep;
+    },
+  };
+});
+
 // No test here can cut a real disk's power, so this shows that the port asks for what `MemoryDisk` models.
 it.runIf(process.platform !== "win32").each([
   ["create", "new", (path) => nodeDisk.create({ path, bytes: Buffer.from("bytes"), mtimeMs: 1000 })],

@@ -1,34 +1,28 @@
-import fs, { constants, type Stats } from "node:fs";
+import fs, { constants } from "node:fs";
 import { basename, dirname } from "node:path";
 import { promisify } from "node:util";
 import { nameKey } from "@homeward/protocol";
-import { allocate } from "../../buffers";
+import { allocate, forThread } from "../../buffers";
+import { Thread } from "../../thread";
 import { systemCode, unlessAbsent } from "../lib/system-errors";
-import type { Disk, FileStat } from ".";
+import type { ByteRange, Disk, FileStat } from ".";
+import { type DiskStep, describe } from "./disk-steps";
 
 // Plain descriptors cost the main thread far less than FileHandle, which counts over thousands of small files.
 const open = promisify(fs.open);
 const close = promisify(fs.close);
 const read = promisify(fs.read);
 const write = promisify(fs.write);
-const fsync = promisify(fs.fsync);
-const fstat = promisify(fs.fstat);
-const futimes = promisify(fs.futimes);
 const lstat = promisify(fs.lstat);
-const link = promisify(fs.link);
-const unlink = promisify(fs.unlink);
-const { copyFile, mkdir, readdir, realpath, rename, rm, statfs } = fs.promises;
+const { copyFile, mkdir, readdir, rename, rm } = fs.promises;
 
 const ON_WINDOWS = process.platform === "win32";
 const NO_FOLLOW = ON_WINDOWS ? 0 : constants.O_NOFOLLOW;
 /** How a network share or FUSE drive says that its folders need no flush. */
 const NO_FOLDER_FLUSH = ["EINVAL", "ENOTSUP", "ENOSYS", "EBADF"];
 
-function describe(stats: Stats): FileStat {
-  const { size, mtimeMs, ctimeMs, ino: inode, nlink: links } = stats;
-  const kind = stats.isFile() ? "file" : stats.isDirectory() ? "folder" : "other";
-  return { kind, size, mtimeMs, ctimeMs, inode, links };
-}
+const thread = new Thread<DiskStep, FileStat | boolean>("disk-worker.js");
+const flushed = (step: Exclude<DiskStep, { kind: "relink" }>) => thread.ask(step) as Promise<FileStat>;
 
 async function withFile<T>(
   path: string,
@@ -49,11 +43,26 @@ async function writeAll(fd: number, bytes: Uint8Array, offset: number): Promise<
   }
 }
 
-async function dateAndFlush(fd: number, mtimeMs: number | undefined): Promise<FileStat> {
-  // A Date, because Node reads a negative number as "now".
-  if (mtimeMs !== undefined) await futimes(fd, new Date(), new Date(mtimeMs));
-  await fsync(fd);
-  return describe(await fstat(fd));
+function readRange(path: string, { offset, length }: ByteRange): Promise<Uint8Array> {
+  return withFile(path, constants.O_RDONLY | NO_FOLLOW, async (fd) => {
+    const bytes = allocate(length);
+    let done = 0;
+    while (done < length) {
+      const { bytesRead } = await read(fd, bytes, done, length - done, offset + done);
+      if (bytesRead === 0) break;
+      done += bytesRead;
+    }
+    return bytes.subarray(0, done);
+  });
+}
+
+function readWhole(path: string): Uint8Array {
+  const fd = fs.openSync(path, constants.O_RDONLY | NO_FOLLOW);
+  try {
+    return fs.readFileSync(fd);
+  } finally {
+    fs.closeSync(fd);
+  }
 }
 
 async function stat(path: string): Promise<FileStat | null> {
@@ -77,30 +86,21 @@ export async function renameIfFree(from: string, to: string): Promise<void> {
 
 export const nodeDisk: Disk = {
   stat,
-  realPath: (path) => realpath(path),
+  // These three are asked with nearly every request, and the system answers them from memory. A trip to the
+  // thread pool would wait behind all that is arriving, and hold up the turn in which files are placed.
+  realPath: async (path) => fs.realpathSync.native(path),
+  async freeBytes(path) {
+    const { bavail, bsize } = fs.statfsSync(path);
+    return bavail * bsize;
+  },
+  read: async (path, range) => (range ? readRange(path, range) : readWhole(path)),
+
   list: (folder) => readdir(folder),
-  read: (path, range) =>
-    withFile(path, constants.O_RDONLY | NO_FOLLOW, async (fd) => {
-      const { offset, length } = range ?? { offset: 0, length: (await fstat(fd)).size };
-      const bytes = allocate(length);
-      let done = 0;
-      while (done < length) {
-        const { bytesRead } = await read(fd, bytes, done, length - done, offset + done);
-        if (bytesRead === 0) break;
-        done += bytesRead;
-      }
-      return bytes.subarray(0, done);
-    }),
-  create: ({ path, bytes, mtimeMs }) =>
-    withFile(path, "wx", async (fd) => {
-      await writeAll(fd, bytes, 0);
-      return dateAndFlush(fd, mtimeMs);
-    }),
+  create: (file) => flushed({ kind: "create", ...file, bytes: forThread(file.bytes) }),
   begin: (path) => withFile(path, "wx", async () => {}),
   write: (path, bytes, offset) =>
     withFile(path, constants.O_WRONLY | NO_FOLLOW, (fd) => writeAll(fd, bytes, offset)),
-  // Windows flushes only a file that is open for writing.
-  flushFile: (path, mtimeMs) => withFile(path, ON_WINDOWS ? "r+" : "r", (fd) => dateAndFlush(fd, mtimeMs)),
+  flushFile: (path, mtimeMs) => flushed({ kind: "flush", path, mtimeMs }),
   async copy(from, to) {
     await copyFile(from, to, constants.COPYFILE_EXCL | constants.COPYFILE_FICLONE);
     if (ON_WINDOWS) await fs.promises.chmod(to, 0o666);
@@ -109,29 +109,15 @@ export const nodeDisk: Disk = {
   async move(from, to) {
     // HFS+ would link a folder too.
     if (process.platform === "darwin" && (await stat(from))?.kind !== "file") return renameIfFree(from, to);
-    // A rename would replace what is there, while a link fails.
-    try {
-      await link(from, to);
-    } catch {
-      return renameIfFree(from, to);
-    }
-    await unlink(from).catch(async (error) => {
-      if (systemCode(error) === "ENOENT") return;
-      await unlink(to);
-      throw error;
-    });
+    if (!(await thread.ask({ kind: "relink", from, to }))) await renameIfFree(from, to);
   },
   replace: (from, to) => rename(from, to),
   remove: (path) => rm(path, { recursive: true, force: true }),
   async flushFolder(path) {
     // Windows cannot flush a folder. NTFS journals names in order, so the index's flush that follows covers them.
     if (ON_WINDOWS) return;
-    await withFile(path, "r", fsync).catch((error) => {
+    await flushed({ kind: "flush", path }).catch((error) => {
       if (!NO_FOLDER_FLUSH.includes(systemCode(error))) throw error;
     });
-  },
-  async freeBytes(path) {
-    const { bavail, bsize } = await statfs(path);
-    return bavail * bsize;
   },
 };

@@ -118,12 +118,11 @@ export class Intake {
 
   private async write({ meta: upload, bytes }: FrameItem<Upload>): Promise<Draft> {
     const { volume, hashing } = this.core;
-
+    if ((await hashing.ofBytes(bytes)) !== upload.sha256) throw hashMismatch();
     const from = volume.draft(waitingExtension(upload));
     try {
       const stat = await volume.disk.create({ path: from, bytes, mtimeMs: modifiedTime(upload) });
-      const sha256 = await hashing.ofWritten(from, bytes);
-      if (sha256 !== upload.sha256 || stat.size !== upload.sizeBytes) throw hashMismatch();
+      if (stat.size !== upload.sizeBytes) throw hashMismatch();
       return { upload, from, content: await this.describe(upload, from, stat) };
     } catch (error) {
       await volume.disk.remove(from);

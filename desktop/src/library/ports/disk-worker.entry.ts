@@ -1,0 +1,4 @@
+import { answerRequests } from "../../thread";
+import { takeStep } from "./disk-steps";
+
+answerRequests(takeStep);
