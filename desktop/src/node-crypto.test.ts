@@ -20,3 +20,16 @@ test("chunks sealed and opened side by side on the thread agree with the plain c
     }),
   );
 });
+
+test("a frame of small and shared pieces is sealed whole, and the pieces stay as they were", async () => {
+  const originals = [4, 0, 70_001, 2 ** 20, 333, 2 ** 19, 63_488].map((size, index) =>
+    seededBytes(size, index),
+  );
+  for (let round = 0; round < 6; round++) {
+    const pieces = originals.map((bytes) => (bytes.length < 2 ** 20 ? Buffer.from(bytes) : shared(bytes)));
+    const opened = await plain.open(0, await threaded.seal(0, ...pieces));
+    expect([opened, Buffer.concat(pieces)].map(hashOf)).toEqual(
+      Array(2).fill(hashOf(Buffer.concat(originals))),
+    );
+  }
+});

@@ -1,6 +1,6 @@
 import * as crypto from "node:crypto";
-import { type Crypto, nodeStyleCrypto, SEAL_OVERHEAD, totalLength } from "@homeward/protocol";
-import { allocate, isShared } from "./buffers";
+import { type Crypto, NONCE_BYTES, nodeStyleCrypto, SEAL_OVERHEAD, totalLength } from "@homeward/protocol";
+import { allocate, copyInto, isShared } from "./buffers";
 import { type CipherRequest, runCipher } from "./cipher";
 import { Thread } from "./thread";
 
@@ -10,18 +10,32 @@ const INLINE_CHUNKS = 4;
 const thread = new Thread<CipherRequest, void>("cipher.js");
 let chunks = 0;
 
-async function run(input: Uint8Array[], request: CipherRequest): Promise<Uint8Array> {
-  const { output } = request;
-  // What is not in shared memory would have to be copied to the thread, which costs what it saves.
-  const needsNoCopy = isShared(output) && totalLength(input.filter(isShared)) > output.length / 2;
-  await (needsNoCopy && ++chunks > INLINE_CHUNKS ? thread.ask(request) : runCipher(request));
-  return output;
+const suitsThread = (output: Uint8Array) => isShared(output) && ++chunks > INLINE_CHUNKS;
+
+/** Puts the pieces that the thread cannot see where their ciphertext will go, to be sealed in place. */
+function share(pieces: Uint8Array[], output: Uint8Array): Uint8Array[] {
+  let end = NONCE_BYTES;
+  return pieces.map((piece) => {
+    const start = end;
+    end += piece.length;
+    if (isShared(piece)) return piece;
+    copyInto(output, start, piece);
+    return output.subarray(start, end);
+  });
 }
 
 export const nodeCrypto: Crypto = {
   ...nodeStyleCrypto(crypto),
-  encrypt: (...encrypt) =>
-    run(encrypt[3], { encrypt, output: allocate(totalLength(encrypt[3]) + SEAL_OVERHEAD) }),
-  decrypt: (...decrypt) =>
-    run([decrypt[2]], { decrypt, output: allocate(decrypt[2].length - SEAL_OVERHEAD) }),
+  async encrypt(key, nonce, aad, pieces) {
+    const output = allocate(totalLength(pieces) + SEAL_OVERHEAD);
+    if (suitsThread(output)) await thread.ask({ encrypt: [key, nonce, aad, share(pieces, output)], output });
+    else await runCipher({ encrypt: [key, nonce, aad, pieces], output });
+    return output;
+  },
+  async decrypt(key, aad, sealed) {
+    const output = allocate(sealed.length - SEAL_OVERHEAD);
+    const request: CipherRequest = { decrypt: [key, aad, sealed], output };
+    await (isShared(sealed) && suitsThread(output) ? thread.ask(request) : runCipher(request));
+    return output;
+  },
 };
