@@ -72,8 +72,9 @@ export function createDeviceApi(drive: Drive, activity: Activity): DeviceApi {
       following(async ({ volume, catalog }) => {
         const freeBytes = await volume.disk.freeBytes(volume.root);
         const { epoch, cursor } = catalog.state();
+        const blobCursor = catalog.query.lastBlobChange.get({})?.seq ?? 0;
         const lockedPaths = [...catalog.locks.keys()].filter((path) => catalog.locksOver(path).length === 1);
-        return { epoch, cursor, freeBytes, lockedPaths: lockedPaths.sort() };
+        return { epoch, cursor, blobCursor, freeBytes, lockedPaths: lockedPaths.sort() };
       }),
 
     headBlob: (sha256) =>

@@ -137,6 +137,9 @@ export function prepareStatements(database: Database) {
     putBlobChange: prepare<Tables["blobChanges"]>(
       builder.replaceInto("blobChanges").values(argsFor("prefix", "seq")),
     ),
+    lastBlobChange: prepare<None, { seq: number | null }>(
+      builder.selectFrom("blobChanges").select(sql<number>`max(seq)`.as("seq")),
+    ),
     blobChangesSince: prepare<Feed, Tables["blobChanges"]>(
       builder
         .selectFrom("blobChanges")

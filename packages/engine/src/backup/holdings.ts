@@ -70,6 +70,8 @@ export class Holdings {
       // Hashing left the system's copy of a large part in place for an upload, which is not needed after all.
       const unneeded = unknown.filter((part, index) => isChunked(part) && states[index] !== "absent");
       for (const { assetId, key } of unneeded) await this.runtime.ports.photos.releasePart(assetId, key);
+      // What was hashed meanwhile has its own turn, so that these are queued now.
+      if (unknown.length < MAX_LOOKUP_HASHES) return;
     }
   }
 
@@ -103,11 +105,12 @@ export class Holdings {
     this.changed();
   }
 
-  private async follow({ epoch, cursor }: ServerStatus, client: ServerClient): Promise<void> {
+  private async follow({ epoch, cursor, blobCursor }: ServerStatus, client: ServerClient): Promise<void> {
     const { db, facts } = this.runtime;
     const known = await facts.get<Position>(POSITION);
     // A counter that has gone back is a library restored from an older copy.
     if (known?.epoch !== epoch || known.cursor > cursor) return this.voidAll({ epoch, cursor });
+    if (blobCursor <= known.cursor && known.cursor < cursor) return facts.set(POSITION, { epoch, cursor });
 
     for (let since = known.cursor, more = since < cursor; more; ) {
       const page = await client.call("blobChanges", { since });

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { Count, hexBytes, LibraryPath, Os, ServerId, Sha256 } from "./values";
 
 export const Hello = z.object({ id: ServerId, name: z.string(), os: Os, protocol: z.int() });
@@ -24,6 +24,8 @@ export const ServerStatus = z.object({
   epoch: z.string(),
   /** The library's change counter, which every change to a file, folder, colour or lock advances. */
   cursor: Count,
+  /** The counter at the latest entry of `GET /blobs/changes`, so that a device need not ask for nothing. */
+  blobCursor: Count,
   freeBytes: Count,
   /** The outermost locked folders, whatever this device has unlocked. */
   lockedPaths: z.array(LibraryPath),

@@ -89,7 +89,8 @@ export function contentRoutes(
     status() {
       publishMedia();
       const { epoch, cursor, freeBytes } = library;
-      return { name, epoch, cursor, freeBytes, lockedPaths: locks.outermost() };
+      const blobCursor = library.blobChanges.at(-1)?.cursor ?? 0;
+      return { name, epoch, cursor, blobCursor, freeBytes, lockedPaths: locks.outermost() };
     },
     lookUp: ({ hashes }) => ({ states: hashes.map((sha256) => library.stateOf(sha256)) }),
     verify: ({ hashes }) => ({ states: hashes.map((sha256) => library.verify(sha256)) }),
