@@ -51,6 +51,14 @@ describe("the Node transport", () => {
     expect([reply.status, hashOf(reply.body)]).toEqual([200, hashOf(body)]);
   });
 
+  it("tells of every byte as it leaves and as it arrives", async () => {
+    const { send } = await setUp();
+    const steps = [];
+    await send({ body: seededBytes(3_000_001), onMoved: (bytes) => steps.push(bytes) });
+    expect(steps.reduce((sum, bytes) => sum + bytes)).toBe(2 * 3_000_001);
+    expect(Math.max(...steps)).toBeLessThanOrEqual(512 * 1024);
+  });
+
   it("gives an error status as a reply, follows no redirect, and reads no body for HEAD", async () => {
     const { send, seen } = await setUp((_, response) =>
       response.writeHead(302, { location: "/other", "content-length": 2 }).end("ab"),

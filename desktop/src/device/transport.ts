@@ -18,25 +18,34 @@ const KEPT_CONNECTIONS = 16;
 
 const tooLarge = () => new HomewardError("bad_reply", "The computer's reply is too large.");
 
-function writeBody(outgoing: ClientRequest, body: Uint8Array, moved: () => void, start = 0): void {
+function writeBody(
+  outgoing: ClientRequest,
+  body: Uint8Array,
+  moved: (bytes: number) => void,
+  start = 0,
+): void {
   const end = start + SLICE_BYTES;
   if (end >= body.length) {
-    outgoing.end(body.subarray(start), moved);
+    outgoing.end(body.subarray(start), () => moved(body.length - start));
     return;
   }
   outgoing.write(body.subarray(start, end), (error) => {
-    moved();
+    moved(SLICE_BYTES);
     if (!error) writeBody(outgoing, body, moved, end);
   });
 }
 
-function readBody(incoming: IncomingMessage, declared: number, moved: () => void): Promise<Uint8Array> {
+function readBody(
+  incoming: IncomingMessage,
+  declared: number,
+  moved: (bytes: number) => void,
+): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     if (declared > MAX_REPLY_BYTES) throw tooLarge();
     let buffer: Buffer = allocate(declared);
     let length = 0;
     incoming.on("data", (piece: Buffer) => {
-      moved();
+      moved(piece.length);
       const needed = length + piece.length;
       if (needed > MAX_REPLY_BYTES) return reject(tooLarge());
       if (needed > buffer.length) buffer = Buffer.concat([buffer.subarray(0, length)], needed * 2);
@@ -61,7 +70,10 @@ function exchange(agent: Agent, request: TransportRequest): Promise<TransportRes
     };
     const cancel = () => fail(cancelled());
     const silence = setTimeout(() => fail(new Error("timed out")), request.idleTimeoutMs);
-    const moved = () => void silence.refresh();
+    const moved = (bytes: number) => {
+      silence.refresh();
+      request.onMoved?.(bytes);
+    };
     signal?.addEventListener("abort", cancel);
     release = () => {
       clearTimeout(silence);
@@ -71,7 +83,7 @@ function exchange(agent: Agent, request: TransportRequest): Promise<TransportRes
     outgoing.on("error", (error) => (outgoing.reusedSocket && !answered ? resolve(null) : fail(error)));
     outgoing.on("response", (incoming) => {
       answered = true;
-      moved();
+      moved(0);
       const declared = method === "HEAD" ? 0 : Number(incoming.headers["content-length"] ?? 0);
       readBody(incoming, declared, moved).then((reply) => {
         resolve({ status: incoming.statusCode ?? 0, body: reply });

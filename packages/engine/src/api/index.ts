@@ -18,6 +18,8 @@ export interface EngineOptions {
   mirrorsMedia?: boolean;
   /** How many files are hashed at once. One by default, which suits a phone. */
   hashers?: number;
+  /** Chunks and batches held in memory at once. Eight by default; more are read and sealed ahead of their turn. */
+  slots?: number;
 }
 
 export interface RunResult {

@@ -122,7 +122,7 @@ export async function queueMissing(
     );
     if (wanted.length === 0) return backlog;
     const distinct = [...new Map(wanted.reverse().map((part) => [part.sha256, part])).values()].reverse();
-    await produceAndSave(distinct, FACTS_AT_ONCE, {
+    await produceAndSave(distinct, Math.max(FACTS_AT_ONCE, runtime.options.hashers ?? 0), {
       clock: runtime.ports.clock,
       produce: (part) => jobFor(runtime, part),
       save: queue.add,

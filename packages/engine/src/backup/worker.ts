@@ -140,8 +140,7 @@ export class BackupWorker {
   kick(): void {
     const { activity } = this.runtime;
     this.onChange();
-    if (!activity.state.getState().active) return;
-    activity.work(this.plan());
+    if (this.configured && activity.state.getState().active) activity.work(this.plan());
   }
 
   private scanSoon(): void {

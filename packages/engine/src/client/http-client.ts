@@ -24,7 +24,13 @@ import {
 import axios from "axios";
 import { cancelled, onAbort } from "../lib/abort";
 import type { Endpoint, Ports, TransportRequest, TransportResponse } from "../ports";
-import type { CallOptions, ServerClient } from "./server-client";
+import type { CallOptions, OnMoved, ServerClient } from "./server-client";
+
+declare module "axios" {
+  interface AxiosRequestConfig {
+    onMoved?: OnMoved;
+  }
+}
 
 const ROUTES: Record<RouteName, JsonRoute> = { ...OPEN_ROUTES, ...JSON_ROUTES };
 
@@ -43,6 +49,8 @@ export interface ClientOptions {
   /** Sees each failure, and gives the error to throw. */
   onError?(error: HomewardError, grantsSent: string[]): HomewardError;
 }
+
+type Route = { method: string; path: string };
 
 interface Exchange extends CallOptions {
   params?: Record<string, string | number>;
@@ -92,15 +100,16 @@ export function createServerClient({
         body: config.data,
         idleTimeoutMs: Number(config.timeout),
         signal: config.signal as AbortSignal,
+        onMoved: config.onMoved,
       });
       return { status, data: body, statusText: "", headers: {}, config };
     },
   });
 
-  async function exchange(
-    route: { method: string; path: string },
-    given: Exchange,
-  ): Promise<TransportResponse> {
+  const exchange = (route: Route, given: Exchange) =>
+    given.inTurn ? given.inTurn((onMoved) => send(route, given, onMoved)) : send(route, given);
+
+  async function send(route: Route, given: Exchange, onMoved?: OnMoved): Promise<TransportResponse> {
     const request = new AbortController();
     const listening = [signal, given.signal].map((cause) => onAbort(cause, () => request.abort()));
     const params: Record<string, string | number | undefined> = { id: given.id, ...given.params };
@@ -120,6 +129,7 @@ export function createServerClient({
         },
         timeout: IDLE_TIMEOUT_MS[lane] + Math.ceil((given.workBytes ?? 0) / WORK_BYTES_PER_MS),
         signal: request.signal,
+        onMoved,
       });
       const response = { status, body: data };
       if (!(given.accepted ?? [200]).includes(status)) throw errorOf(response);

@@ -11,6 +11,9 @@ import type {
   ThumbnailMeta,
   Upload,
 } from "@homeward/protocol";
+import type { TransportRequest } from "../ports";
+
+export type OnMoved = NonNullable<TransportRequest["onMoved"]>;
 
 export interface CallOptions {
   /** For the routes under `/transfers/:id`. */
@@ -18,6 +21,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** How many bytes the computer may have to read before it answers, which lengthens the time-out. */
   workBytes?: number;
+  /** Is handed the request once it is sealed and ready, and chooses when it leaves. */
+  inTurn?<T>(send: (onMoved: OnMoved) => Promise<T>): Promise<T>;
 }
 
 /** The companion's routes. Content goes in and comes out plain; every failure is a `HomewardError`. */

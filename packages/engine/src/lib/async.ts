@@ -51,8 +51,8 @@ export async function forEachLimited<T>(
   if (errors.length > 0) throw errors[0];
 }
 
-/** Results wait this long for others to be saved with, as a save costs more than a small file's hash. */
-const GATHER_MS = 25;
+/** Results wait for others to be saved with, as a save costs more than a small file's hash. Each wait is longer. */
+const GATHER_MS = { first: 25, longest: 200 };
 
 interface Steps<T, Result> {
   clock: Clock;
@@ -70,16 +70,18 @@ export async function produceAndSave<T, Result>(
   const unsaved: Result[] = [];
   const errors: unknown[] = [];
   let savedAt = -Infinity;
+  let gatherMs = GATHER_MS.first / 2;
   const save = coalesce(async () => {
     gathering.clear();
     savedAt = steps.clock.now();
+    gatherMs = Math.min(GATHER_MS.longest, gatherMs * 2);
     if (unsaved.length > 0) await steps.save(unsaved.splice(0)).catch((error) => errors.push(error));
   });
   const gathering = new Alarm(steps.clock, save);
   const produce = async (item: T) => {
     unsaved.push(await steps.produce(item));
-    if (Math.abs(steps.clock.now() - savedAt) >= GATHER_MS) void save();
-    else gathering.ensure(GATHER_MS);
+    if (Math.abs(steps.clock.now() - savedAt) >= gatherMs) void save();
+    else gathering.ensure(gatherMs);
   };
   await forEachLimited(items, limit, produce, () => errors.length > 0 || steps.shouldStop()).finally(save);
   if (errors.length > 0) throw errors[0];

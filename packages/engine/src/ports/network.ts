@@ -17,6 +17,11 @@ export interface TransportRequest extends Endpoint {
   /** The longest silence, not the longest request. */
   idleTimeoutMs: number;
   signal?: AbortSignal;
+  /**
+   * Hears how many more bytes of the body the system has taken, or of the reply have arrived, at least every
+   * 512 KiB. The engine paces its transfers by this; without it they are slower, and still right.
+   */
+  onMoved?(bytes: number): void;
 }
 
 export interface TransportResponse {

@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, HomewardError, sha256Hex } from "@homeward/protocol";
+import { HomewardError, sha256Hex } from "@homeward/protocol";
 import { forEachLimited } from "../lib/async";
 import { DownloadTarget, type Room, wrongContent } from "./download-target";
 import type { JobResult, ReadyJob } from "./jobs";
@@ -44,8 +44,7 @@ export async function downloadBatch(task: Task, room: Room, jobs: ReadyJob[]): P
   const bytesWanted = wanted.reduce((sum, { job }) => sum + job.sizeBytes, 0);
   await room.within(wanted[0].target.folderUri, bytesWanted, async () => {
     const asked = wanted.map(({ job }) => ({ path: job.sourcePath, sha256: job.sha256 }));
-    const answers = await withChunkRetries(() => client.downloadBatch(asked, { signal }));
-    task.slot.leaveLink(bytesWanted > CHUNK_BYTES / 4);
+    const answers = await withChunkRetries(() => client.downloadBatch(asked, task.carrying(bytesWanted)));
     const arrived = wanted.map((item, index) => ({ ...item, ...answers[index] }));
     await forEachFile(arrived, async ({ job, target, meta, bytes }) => {
       if (meta?.error) throw HomewardError.fromBody(meta.error);

@@ -25,13 +25,9 @@ export async function downloadLarge(task: Task, room: Room, job: ReadyJob): Prom
     const writer = await files.openWrite(target.partialUri).catch(unwritable);
     let previous = Promise.resolve();
     try {
-      await moveChunks(task, range(first, chunkCount(sizeBytes)), (index, slot) => {
+      await moveChunks(task, range(first, chunkCount(sizeBytes)), (index) => {
         const { offset, length } = chunkRange(sizeBytes, index);
-        const arriving = withChunkRetries(() => client.getChunk(id, index, { signal }));
-        arriving.then(
-          () => slot.leaveLink(length === CHUNK_BYTES),
-          () => {},
-        );
+        const arriving = withChunkRetries(() => client.getChunk(id, index, task.carrying(length)));
         const before = previous;
         previous = Promise.allSettled([arriving, before]).then(async () => {
           await before;

@@ -61,9 +61,13 @@ async function choose(db: Database, exclusions: Exclusions, limit: number): Prom
   return couldGrow && exclusions.fullBatchesOnly ? [] : ids;
 }
 
-/** The jobs of the next batch or large file, in order. */
-export async function nextWork(db: Database, exclusions: Exclusions): Promise<ReadyJob[]> {
-  const ids = await choose(db, exclusions, FIRST_LOOK);
+/** The jobs of the next batch or large file, in order. @param lastCount how many the one before had. */
+export async function nextWork(db: Database, exclusions: Exclusions, lastCount: number): Promise<ReadyJob[]> {
+  const ids = await choose(
+    db,
+    exclusions,
+    Math.min(MAX_BATCH_FILES, FIRST_LOOK + Math.ceil(lastCount * 1.5)),
+  );
   if (ids.length === 0) return [];
   const jobs = await db.selectFrom("jobs").selectAll().where("id", "in", among(ids)).execute();
   // The user may have paused or cancelled some since the first query.

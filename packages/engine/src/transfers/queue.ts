@@ -1,9 +1,11 @@
+import { pathNames } from "@homeward/protocol";
 import { type Expression, type ExpressionBuilder, type SqlBool, sql } from "kysely";
 import type { Runtime } from "../base";
 import type { Queue } from "../core";
 import { insertRows } from "../database/bulk";
 import type { CoreTables, JobRow } from "../database/tables";
 import { inGroupsOf } from "../lib/async";
+import type { Ports } from "../ports";
 import type { Connection } from "../trust/connection";
 import type { Locks } from "../trust/locks";
 import { fileOrigin } from "./file-origin";
@@ -17,6 +19,7 @@ import type { Origin } from "./task";
 import { startUpkeep } from "./upkeep";
 
 const INSERT_ROWS = 1000;
+const FIRST_ROWS = 128;
 
 /** A job that is queued already goes on as it is. Any other starts again, from where its transfer stands. */
 const ASKED_AGAIN = `(id) DO UPDATE SET ${[
@@ -95,9 +98,20 @@ export async function createQueue(
     }
   }
 
-  async function request(jobs: JobRow[]) {
-    await add(jobs);
-    return jobs.map((job) => job.id);
+  /** The first few are queued at once, so that they move while the rest are looked at. */
+  async function request<Request>(
+    requests: Request[],
+    toJobs: (ports: Ports, group: Request[], firstRank: number) => JobRow[] | Promise<JobRow[]>,
+  ) {
+    const firstRank = takeRanks(requests.length);
+    const ids: string[] = [];
+    while (ids.length < requests.length) {
+      const size = Math.min(INSERT_ROWS, Math.max(FIRST_ROWS, ids.length));
+      const jobs = await toJobs(ports, requests.slice(ids.length, ids.length + size), firstRank + ids.length);
+      await add(jobs);
+      ids.push(...jobs.map((job) => job.id));
+    }
+    return ids;
   }
 
   async function halt(jobs: JobRow[]) {
@@ -155,8 +169,11 @@ export async function createQueue(
       return () => ledger.listeners.delete(listener);
     },
 
-    upload: async (requests) => request(await uploadJobs(ports, requests, takeRanks(requests.length))),
-    download: async (requests) => request(downloadJobs(ports, requests, takeRanks(requests.length))),
+    async upload(requests) {
+      for (const folder of new Set(requests.map(({ folder }) => folder))) pathNames(folder);
+      return request(requests, uploadJobs);
+    },
+    download: (requests) => request(requests, downloadJobs),
 
     async pause(id) {
       const bytesDone = progress.bytesDone(id) ?? undefined;

@@ -1,4 +1,4 @@
-import { HomewardError, joinPath, pathNames, RawName, safeName } from "@homeward/protocol";
+import { HomewardError, joinPath, RawName, safeName } from "@homeward/protocol";
 import type { DownloadRequest, UploadRequest } from "../api";
 import type { JobRow } from "../database/tables";
 import { forEachLimited } from "../lib/async";
@@ -25,7 +25,6 @@ export async function uploadJobs(
   requests: UploadRequest[],
   firstRank: number,
 ): Promise<JobRow[]> {
-  for (const folder of new Set(requests.map((request) => request.folder))) pathNames(folder);
   const jobs: JobRow[] = [];
   await forEachLimited([...requests.entries()], STATS_AT_ONCE, async ([index, request]) => {
     const { folder, onClash, takeOver: owned = false } = request;

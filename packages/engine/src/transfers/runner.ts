@@ -1,4 +1,4 @@
-import { type ErrorCode, HomewardError } from "@homeward/protocol";
+import { type ErrorCode, HomewardError, WINDOW_CHUNKS } from "@homeward/protocol";
 import { createStore } from "zustand/vanilla";
 import type { Runtime } from "../base";
 import type { ServerClient } from "../client/server-client";
@@ -12,6 +12,7 @@ import { Room } from "./download-target";
 import { hashQueuedFiles } from "./file-origin";
 import { isChunked, type JobResult, type ReadyJob } from "./jobs";
 import type { Ledger } from "./ledger";
+import { LinkWindow } from "./link-window";
 import { type Exclusions, nextWork } from "./next-work";
 import type { Progress } from "./progress";
 import { type Slot, Slots } from "./slots";
@@ -24,6 +25,7 @@ const HOLD_OFF_MS = [100, 500, 1000, 2000, 5000];
 const LONGEST_HOLD_OFF_MS = 30_000;
 
 const BATCHES_THAT_FILL_THE_LINK = 3;
+const CONNECTIONS_AHEAD = 2;
 
 interface Underway {
   jobs: ReadyJob[];
@@ -39,12 +41,14 @@ export class Runner {
   onWorkEnded = (_allSucceeded: boolean) => {};
 
   private readonly slots: Slots;
+  private readonly window: LinkWindow;
   private readonly room: Room;
   private readonly underway = new Set<Underway>();
   private shift = new AbortController();
   private hashing = new AbortController();
   /** The best that the next job can rank, by which it competes for a slot with large files under way. */
   private rank = Infinity;
+  private lastCount = 0;
   private holdOffs = 0;
   private obstacle: ErrorCode | null = null;
   /** Rises when jobs are taken off the queue, so that a choice made before then is made again. */
@@ -56,7 +60,8 @@ export class Runner {
     private readonly ledger: Ledger,
     private readonly progress: Progress,
   ) {
-    this.slots = new Slots(runtime.ports.clock);
+    this.slots = new Slots(runtime.options.slots ?? WINDOW_CHUNKS);
+    this.window = new LinkWindow(runtime.ports.clock);
     this.room = new Room(runtime.ports.files);
     runtime.activity.state.subscribe(() => this.beginShift());
     connection.state.subscribe((state, before) => state.status !== before.status && this.beginShift());
@@ -91,10 +96,14 @@ export class Runner {
   /** A shift is one stretch of being both active and online. */
   private beginShift(): void {
     this.shift.abort();
-    this.slots.reset();
+    this.window.reset();
     this.noteProgress();
-    if (!this.runtime.activity.state.getState().active || !this.connection.clientNow("bulk")) return;
+    const client = this.connection.clientNow("bulk");
+    if (!this.runtime.activity.state.getState().active || !client) return;
     this.shift = new AbortController();
+    // Only for the handshakes, which are then over by the time that the first files are hashed.
+    for (let count = 0; count < CONNECTIONS_AHEAD; count++)
+      client.call("status", {}, { signal: this.shift.signal }).catch(() => {});
     this.kickHashing();
     this.kick();
   }
@@ -146,10 +155,11 @@ export class Runner {
       const slot = await this.slots.acquire(() => this.rank);
       const { interruptions } = this;
       this.rank = Infinity;
-      const jobs = await nextWork(db, this.exclusions()).catch((error) => {
+      const jobs = await nextWork(db, this.exclusions(), this.lastCount).catch((error) => {
         slot.release();
         throw error;
       });
+      this.lastCount = jobs.length || this.lastCount;
       // What follows comes after these jobs, and so after their own chunks.
       this.rank = Math.min(this.rank, (jobs[jobs.length - 1]?.rank ?? Infinity) + 1);
       const client = this.connection.clientNow("bulk");
@@ -175,6 +185,10 @@ export class Runner {
       signal: stopper.signal,
       slot,
       nextSlot: () => this.slots.acquire(() => first.rank),
+      carrying: (bytes) => ({
+        signal: stopper.signal,
+        inTurn: (send) => this.window.carry(bytes, first.rank, stopper.signal, send),
+      }),
       progress: (job, bytesDone, moved) => {
         if (moved > 0) this.noteProgress();
         this.progress.advance(job, bytesDone, moved);

@@ -1,5 +1,5 @@
-import { HomewardError, hasCode, type UploadTarget, WINDOW_CHUNKS } from "@homeward/protocol";
-import type { ServerClient } from "../client/server-client";
+import { HomewardError, hasCode, totalLength, type UploadTarget, WINDOW_CHUNKS } from "@homeward/protocol";
+import type { CallOptions, ServerClient } from "../client/server-client";
 import type { JobRow } from "../database/tables";
 import { throwIfAborted } from "../lib/abort";
 import type { Ports } from "../ports";
@@ -16,6 +16,8 @@ export interface Task {
   /** Already held. The queue releases it at the end if the task has not. */
   slot: Slot;
   nextSlot(): Promise<Slot>;
+  /** For a request that moves that much content, which then waits for room on the link. */
+  carrying(bytes: number): Required<Pick<CallOptions, "signal" | "inTurn">>;
   /** @param moved how many of the job's bytes crossed the link just now. */
   progress(job: JobRow, bytesDone: number, moved: number): void;
   /** The job has moved all its bytes and is being checked. */
@@ -55,15 +57,23 @@ export async function withChunkRetries<T>(move: () => Promise<T>): Promise<T> {
   }
 }
 
+/** For a request that sends these pieces. They are given up once they are sealed, as a retry sends the same again. */
+export function sending(task: Task, pieces: Uint8Array[]): CallOptions {
+  const { signal, inTurn } = task.carrying(totalLength(pieces));
+  return {
+    signal,
+    inTurn(send) {
+      for (const piece of pieces) task.ports.discard?.(piece);
+      return withChunkRetries(() => inTurn(send));
+    },
+  };
+}
+
 /**
  * Moves the chunks with those rising indexes side by side, each in a slot, never more than the window past
  * the lowest unfinished one. After a failure it starts no more, and lets the others end.
  */
-export async function moveChunks(
-  task: Task,
-  indexes: number[],
-  move: (index: number, slot: Slot) => Promise<void>,
-) {
+export async function moveChunks(task: Task, indexes: number[], move: (index: number) => Promise<void>) {
   const moving = new Map<number, Promise<void>>();
   const errors: unknown[] = [];
   let held: Slot | null = task.slot;
@@ -75,7 +85,7 @@ export async function moveChunks(
       slot.release();
       break;
     }
-    const finished = move(index, slot).then(
+    const finished = move(index).then(
       () => slot.release(),
       (error) => {
         errors.push(error);

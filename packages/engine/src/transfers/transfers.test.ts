@@ -83,14 +83,14 @@ describe.each(directions)("$direction", ({ queue, route, batch, arrived }) => {
     expect(arrived(phone, "large")).toBe(hashOf(chunksOf(2)));
   });
 
-  test("the window starts at three, and never passes eight chunks beyond a slow one", async () => {
+  test("the window starts at two, and never passes eight chunks beyond a slow one", async () => {
     const phone = await newPhone();
     phone.server.latencyMs = ({ index }) => (index === 2 ? 3000 : 10);
     await queue(phone, "large", chunksOf(13));
     await phone.runOnce();
     const at = (index) => phone.server.requests(route).find((request) => request.index === index).at;
-    expect([at(2) === at(0), at(3) > at(0)]).toEqual([true, true]);
-    expect(at(WINDOW_CHUNKS)).toBe(at(3));
+    expect([at(1) === at(0), at(2) > at(0)]).toEqual([true, true]);
+    expect(at(WINDOW_CHUNKS)).toBe(at(2));
     expect(at(2 + WINDOW_CHUNKS)).toBeGreaterThanOrEqual(at(2) + 3000);
   });
 

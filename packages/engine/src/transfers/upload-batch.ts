@@ -1,10 +1,9 @@
 import { type BatchResult, type FrameItem, HomewardError, roomNeeded, type Upload } from "@homeward/protocol";
 import { forEachLimited } from "../lib/async";
 import { BACKUP, type JobResult, type ReadyJob } from "./jobs";
-import { type Origin, sourceChanged, type Task, withChunkRetries } from "./task";
+import { type Origin, sending, sourceChanged, type Task } from "./task";
 
 const READS_AT_ONCE = 8;
-const MANY_FILES = 5;
 
 function resultOf(job: ReadyJob, answer: BatchResult | undefined): JobResult {
   if (!answer)
@@ -16,8 +15,6 @@ function resultOf(job: ReadyJob, answer: BatchResult | undefined): JobResult {
 /** Files of one origin that fit one chunk together. Content that the computer has is not read or sent. */
 export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], freeBytes: number) {
   const { client, signal } = task;
-  // Such a batch spends most of its time being flushed on the computer.
-  if (jobs.length >= MANY_FILES) task.slot.leaveLink(false);
   const record = origin.expectAnswers();
   const describe = (job: ReadyJob): Upload => ({
     sha256: job.sha256,
@@ -71,14 +68,13 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
   if (sent.length > 0) {
     await origin.sending(sent);
     const files = sent.flatMap((job) => loaded.get(job) ?? []);
-    const answers = await withChunkRetries(() => client.uploadBatch(files, { signal }));
-    for (const { bytes } of files) task.ports.discard?.(bytes);
+    const contents = files.map(({ bytes }) => bytes);
+    const answers = await client.uploadBatch(files, sending(task, contents));
     sent.forEach((job, index) => {
       task.progress(job, job.sizeBytes, job.sizeBytes);
       results.push(resultOf(job, answers[index]));
     });
   }
-  task.slot.leaveLink(sent.length > 0);
   task.slot.release();
   await record(results);
   return results;

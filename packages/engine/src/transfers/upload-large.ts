@@ -1,6 +1,6 @@
-import { CHUNK_BYTES, chunkCount, chunkRange, HomewardError, type Placement } from "@homeward/protocol";
+import { chunkCount, chunkRange, HomewardError, type Placement } from "@homeward/protocol";
 import type { JobResult, ReadyJob } from "./jobs";
-import { moveChunks, type Origin, range, sourceChanged, type Task, withChunkRetries } from "./task";
+import { moveChunks, type Origin, range, sending, sourceChanged, type Task } from "./task";
 
 const unreadable = (error: unknown) => Promise.reject(HomewardError.from(error, "source_unreadable"));
 
@@ -34,13 +34,11 @@ export async function uploadLarge(task: Task, origin: Origin, job: ReadyJob): Pr
     .then((uri) => task.ports.files.openRead(uri))
     .catch(unreadable);
   try {
-    await moveChunks(task, missing, async (index, slot) => {
+    await moveChunks(task, missing, async (index) => {
       const { offset, length } = chunkRange(sizeBytes, index);
       const bytes = await reader.read(offset, length).catch(unreadable);
       if (bytes.length !== length) throw sourceChanged(job);
-      await withChunkRetries(() => client.putChunk(id, index, bytes, { signal }));
-      slot.leaveLink(length === CHUNK_BYTES);
-      task.ports.discard?.(bytes);
+      await client.putChunk(id, index, bytes, sending(task, [bytes]));
       bytesDone += length;
       task.progress(job, bytesDone, length);
     });
