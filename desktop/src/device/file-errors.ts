@@ -1,4 +1,5 @@
 import { type ErrorCode, HomewardError } from "@homeward/protocol";
+import { giveWay } from "./fair-turns";
 
 export function systemCode(error: unknown): string {
   return error instanceof Error && "code" in error ? String(error.code) : "";
@@ -28,6 +29,7 @@ export function writeError(error: unknown, path: string): HomewardError {
 const translating =
   (translate: typeof readError) =>
   async <T>(path: string, work: () => T | Promise<T>): Promise<T> => {
+    await giveWay();
     try {
       return await work();
     } catch (error) {

@@ -7,7 +7,7 @@ import { workerHashing } from "../library/hashing/worker-hashing";
 import { nodeCrypto } from "../node-crypto";
 
 /** Up to this size, hashing a file takes less of the main thread than asking another thread to. */
-const INLINE_BYTES = 128 * 1024;
+const INLINE_BYTES = 16 * 1024;
 /** From this size a file gets a thread of its own: it holds up no other file, and it can be stopped. */
 const OWN_THREAD_BYTES = 64 * 1024 * 1024;
 
@@ -48,6 +48,7 @@ export function fileHasher() {
       if (statSync(path).size === before.size) return { sha256, sizeBytes: before.size };
       throw new HomewardError("source_changed", `${path} changed while it was being read.`);
     },
+    prepare: shared.prepare,
     close: shared.close,
   };
 }

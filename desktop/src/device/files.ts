@@ -101,6 +101,8 @@ async function moving<T>(from: string, to: string, work: Promise<T>): Promise<T>
 }
 
 export interface NodeFiles extends Files {
+  /** Starts the hashing threads ahead of their first file. */
+  prepareHashing(): void;
   /** Ends the hashing threads. */
   close(): Promise<void>;
 }
@@ -148,6 +150,7 @@ export function nodeFiles(): NodeFiles {
     copy: (from, to) => moving(from, to, copyFile(from, to, constants.COPYFILE_FICLONE)),
     place: (from, to, modifiedAt) => moving(from, to, placeFile(from, to, modifiedAt)),
     remove: (path) => writing(path, () => rm(path, { recursive: true, force: true })),
+    prepareHashing: hasher.prepare,
     close: hasher.close,
   };
 }

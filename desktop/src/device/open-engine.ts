@@ -13,8 +13,10 @@ import { mdnsBrowser } from "./service-browser";
 import { type NodeSql, openSql } from "./sql";
 import { nodeTransport } from "./transport";
 
-/** More than there are hashing threads, so that each has its next file waiting. */
-const HASHERS = 6;
+/** More than there are hashing threads, so that each has its next files waiting. */
+const HASHERS = 24;
+/** Four more than can be on their way, so that the next are sealed by the time that a reply makes room. */
+const SLOTS = 12;
 
 const nothing = async () => {};
 const noRoll = () => Promise.reject(new HomewardError("source_missing", "There is no camera roll."));
@@ -40,6 +42,8 @@ export interface EngineSetup {
   /** In memory by default. It is closed with the engine. */
   sql?: NodeSql;
   photos?: PhotoLibrary;
+  /** Files are sure to be hashed, so the threads for that start while the computer is being reached. */
+  willHash?: boolean;
   report(error: unknown): void;
 }
 
@@ -47,11 +51,12 @@ export const deviceDatabases = () => new Databases(join(privateFolder("device"),
 
 /** Runs `work` on an engine that shares this user's pairing, then closes everything. */
 export async function withNodeEngine<T>(
-  { sql = openSql(":memory:"), photos = noPhotos, report }: EngineSetup,
+  { sql = openSql(":memory:"), photos = noPhotos, willHash, report }: EngineSetup,
   work: (engine: Engine) => Promise<T>,
 ): Promise<T> {
   const home = privateFolder("device");
   const files = nodeFiles();
+  if (willHash) files.prepareHashing();
   const transport = nodeTransport();
   let engine: Engine | undefined;
   try {
@@ -73,7 +78,7 @@ export async function withNodeEngine<T>(
         discard,
         report,
       },
-      { mirrorsMedia: false, hashers: HASHERS },
+      { mirrorsMedia: false, hashers: HASHERS, slots: SLOTS },
     );
     return await work(engine);
   } finally {

@@ -17,6 +17,8 @@ export function openSql(path: string): NodeSql {
     database.pragma("locking_mode = EXCLUSIVE");
     database.pragma("journal_mode = WAL");
     database.pragma("synchronous = NORMAL");
+    // A checkpoint waits for the disk twice, on the thread that also feeds the link.
+    database.pragma("wal_autocheckpoint = 8000");
     database.exec("BEGIN EXCLUSIVE; COMMIT");
   } catch (error) {
     database.close();

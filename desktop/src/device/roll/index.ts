@@ -16,6 +16,7 @@ import { hasUnreadableName, unreadableName, walkFolders } from "../walk";
 import { listAlbums, WHOLE_ROLL } from "./albums";
 import { type Asset, assetsAmong, inspectAsset } from "./asset";
 import { Changes } from "./changes";
+import { factsReader } from "./facts";
 import { Listings, listAfresh } from "./listings";
 import { saveAsset } from "./save";
 
@@ -71,6 +72,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
   const { settleMs = SETTLE_MS, startedAt = Number.POSITIVE_INFINITY, onError = () => {} } = options;
   const changes = new Changes(path, { settleMs, startedAt, onError });
   const listings = new Listings();
+  const facts = factsReader();
   const savingInTurn = pLimit(1);
   /** The version that `parts` last gave, which is the one that a proof is about. */
   const lastAsked = new Map<string, string>();
@@ -167,11 +169,13 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
       return { version: asset.version, parts: asset.parts.map((part) => ({ key: part.name, ...part })) };
     },
     async facts(id) {
-      const { readMediaFacts } = await import("../../library/metadata");
       const file = absolute(id);
-      return reading(file, () => readMediaFacts(file));
+      return reading(file, () => facts.read(file));
     },
-    openPart: async (id, key) => ({ uri: absolute(joinPath(parentPath(id), key)), exact: true }),
+    async openPart(id, key) {
+      facts.expect(absolute(id));
+      return { uri: absolute(joinPath(parentPath(id), key)), exact: true };
+    },
     releasePart: async () => {},
 
     poster: async () => null,
