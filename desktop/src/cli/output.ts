@@ -3,6 +3,7 @@ import { type Command, CommanderError } from "commander";
 let json = false;
 /** A line that is redrawn in place below everything else, on a terminal. */
 let statusLine = "";
+let statusIsHidden = false;
 
 const CLEAR_LINE = "\r\x1b[2K";
 /** Control characters, and the marks that reorder text. */
@@ -41,9 +42,18 @@ export function fail(message: string): void {
 
 /** An empty text takes the line away. It does nothing unless standard error is a terminal. */
 export function showStatus(text: string): void {
-  if (!process.stderr.isTTY || text === statusLine) return;
+  if (!process.stderr.isTTY || statusIsHidden || text === statusLine) return;
   statusLine = printable(text).slice(0, (process.stderr.columns || 80) - 1);
   process.stderr.write(CLEAR_LINE + statusLine);
+}
+
+/** Keeps the line away from a question, while transfers go on behind it. */
+export function withoutStatus<T>(work: () => Promise<T>): Promise<T> {
+  showStatus("");
+  statusIsHidden = true;
+  return work().finally(() => {
+    statusIsHidden = false;
+  });
 }
 
 export function describeError(error: unknown): { code: string; message: string } {

@@ -1,6 +1,6 @@
 import { createInterface, type Interface } from "node:readline";
 import { Writable } from "node:stream";
-import { printable, showStatus } from "./output";
+import { printable, withoutStatus } from "./output";
 
 /** One reader for all questions, since a pipe hands over later answers together with the first. */
 let piped: { reader: Interface; lines: AsyncIterator<string, undefined> } | undefined;
@@ -34,12 +34,13 @@ function readTyped(question: string, secret: boolean): Promise<string | null> {
 }
 
 /** Asks on standard error and reads one line, typed or piped. Null at the end of input, or on Ctrl+C. */
-export async function ask(question: string, { secret = false } = {}): Promise<string | null> {
-  showStatus("");
-  const text = `${printable(question)} `;
-  if (secret || !process.stdin.isTTY) process.stderr.write(text);
-  const answer = await (process.stdin.isTTY ? readTyped(text, secret) : readPiped());
-  return answer?.trim() ?? null;
+export function ask(question: string, { secret = false } = {}): Promise<string | null> {
+  return withoutStatus(async () => {
+    const text = `${printable(question)} `;
+    if (secret || !process.stdin.isTTY) process.stderr.write(text);
+    const answer = await (process.stdin.isTTY ? readTyped(text, secret) : readPiped());
+    return answer?.trim() ?? null;
+  });
 }
 
 /** Only a yes is a yes. */

@@ -5,6 +5,7 @@ import { showProgress } from "../progress";
 
 /** Draws the bar for what this run has to send, until the returned function is called. */
 export function followProgress({ backup, transfers }: Engine, roll: FolderRoll): () => void {
+  if (!process.stderr.isTTY) return () => {};
   let sentBytes = 0;
 
   function draw(): void {

@@ -9,7 +9,6 @@ import type { Remote } from "./remote";
 const LISTINGS_AT_ONCE = 8;
 
 export interface DownloadPlan {
-  files: DownloadRequest[];
   /** The folders that were made for it, which get their dates once they are filled. */
   madeFolders: { path: string; modifiedAt: Date }[];
   /** Folders that could not be listed or made. */
@@ -28,13 +27,17 @@ function makeRealFolder(path: string): boolean {
   }
 }
 
-/** Lists the entries' trees and makes their folders in `target`. Every name is made safe, whatever the computer says. */
+/**
+ * Lists the entries' trees, makes their folders in `target`, and hands their files to `queue` page by page.
+ * Every name is made safe, whatever the computer says.
+ */
 export async function planDownload(
-  remote: Pick<Remote, "list">,
+  remote: Pick<Remote, "pages">,
   entries: RemoteEntry[],
   target: string,
+  queue: (files: DownloadRequest[]) => Promise<void>,
 ): Promise<DownloadPlan> {
-  const plan: DownloadPlan = { files: [], madeFolders: [], failures: [] };
+  const plan: DownloadPlan = { madeFolders: [], failures: [] };
   const limit = pLimit(LISTINGS_AT_ONCE);
 
   async function addFolder(
@@ -44,10 +47,12 @@ export async function planDownload(
   ): Promise<void> {
     try {
       if (depth > MAX_PATH_DEPTH) throw new HomewardError("invalid_path", `${path} is nested too deep.`);
-      const children = await limit(() => remote.list(path));
+      const pages = remote.pages(path);
+      const nextPage = () => limit(() => pages.next());
+      let page = await nextPage();
       const folder = join(parent, safeName(name));
       if (makeRealFolder(folder)) plan.madeFolders.push({ path: folder, modifiedAt: new Date(modifiedAt) });
-      await addAll(children, folder, depth + 1);
+      for (; !page.done; page = await nextPage()) await addAll(page.value, folder, depth + 1);
     } catch (thrown) {
       const error = HomewardError.from(thrown);
       if (error.remedy === "wait" || error.remedy === "distrust") throw error;
@@ -55,24 +60,18 @@ export async function planDownload(
     }
   }
 
+  /** Folders come first, here as in a listing, so that no file takes the name of one. */
   async function addAll(children: RemoteEntry[], folderUri: string, depth: number): Promise<void> {
-    for (const { path, name, sha256, sizeBytes, modifiedAt } of children.filter((child) => !child.isFolder)) {
-      if (!sha256)
-        plan.failures.push(new HomewardError("bad_reply", `The computer has not read ${path} yet.`));
-      else
-        plan.files.push({
-          path,
-          name,
-          sha256,
-          sizeBytes,
-          modifiedAt: Date.parse(modifiedAt),
-          folderUri,
-          purpose: "get",
-        });
-    }
     await Promise.all(
       children.filter((child) => child.isFolder).map((child) => addFolder(child, folderUri, depth)),
     );
+    const files: DownloadRequest[] = [];
+    for (const { path, name, sha256, sizeBytes, ...child } of children.filter(({ isFolder }) => !isFolder)) {
+      const modifiedAt = Date.parse(child.modifiedAt);
+      if (sha256) files.push({ path, name, sha256, sizeBytes, modifiedAt, folderUri, purpose: "get" });
+      else plan.failures.push(new HomewardError("bad_reply", `The computer has not read ${path} yet.`));
+    }
+    await queue(files);
   }
 
   await addAll(entries, target, 1);

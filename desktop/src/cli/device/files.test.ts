@@ -114,11 +114,14 @@ describe("put and get", () => {
   it("get stays inside its target whatever the listing says, and ends on an endless one", async () => {
     const around = scratchFolder();
     const folder = (name) => ({ path: name, name, isFolder: true, modifiedAt: "2020-01-01T00:00:00Z" });
-    const list = async (path) => (path === "x" ? [folder("x")] : []);
+    async function* pages(path) {
+      yield path === "x" ? [folder("x")] : [];
+    }
     const plan = await planDownload(
-      { list },
+      { pages },
       ["..", "../out", "/abs", "..\\out", "x"].map(folder),
       join(around, "target"),
+      async () => {},
     );
     expect(plan.madeFolders.filter(({ path }) => !path.startsWith(join(around, "target/")))).toEqual([]);
     expect(plan.failures.map(({ code }) => code)).toEqual(["invalid_path"]);

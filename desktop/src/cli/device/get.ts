@@ -5,9 +5,9 @@ import { writing } from "../../device/file-errors";
 import { fail, showStatus } from "../output";
 import { aboutFile, conclude } from "./conclude";
 import { planDownload } from "./download-plan";
-import { Jobs } from "./jobs";
-import { libraryPath, shownPath, withRemote } from "./remote";
-import { claimDatabase, interruption } from "./session";
+import { withJobs } from "./jobs";
+import { libraryPath, shownPath } from "./remote";
+import { claimDatabase, interruption, obstacle } from "./session";
 
 export function get(typed: string, dir: string): Promise<void> {
   const path = libraryPath(typed);
@@ -15,18 +15,17 @@ export function get(typed: string, dir: string): Promise<void> {
   const target = resolve(dir);
   const sql = claimDatabase("get", [path, target], "The same download");
 
-  return withRemote(async (remote, engine) => {
+  return withJobs({ sql }, async (jobs, remote, engine) => {
     const entries = path === "" ? await remote.list("") : [await remote.entry(path)];
     await writing(target, () => mkdir(target, { recursive: true }));
     showStatus("Listing files…");
-    const plan = await planDownload(remote, entries, target);
-
-    const jobs = new Jobs(
-      engine,
-      plan.files.reduce((sum, file) => sum + file.sizeBytes, 0),
-    );
-    await jobs.adopt(await engine.transfers.download(plan.files));
-    await jobs.run(interruption());
+    const signal = interruption();
+    const plan = await planDownload(remote, entries, target, async (files) => {
+      const bytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+      await jobs.add(engine.transfers.download(files), bytes);
+      if (signal.aborted) throw obstacle("cancelled", engine.trust.state.getState());
+    });
+    await jobs.run(signal);
     await Promise.allSettled(
       plan.madeFolders.map((folder) => utimes(folder.path, new Date(), folder.modifiedAt)),
     );
@@ -35,5 +34,5 @@ export function get(typed: string, dir: string): Promise<void> {
     for (const job of jobs.failures) fail(aboutFile(shownPath(job.sourcePath), job.errorMessage));
     const { moved, skipped, failed } = jobs.counts;
     conclude(engine, jobs.stoppedBy, { downloaded: moved, skipped, failed: failed + plan.failures.length });
-  }, sql);
+  });
 }

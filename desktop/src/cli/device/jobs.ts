@@ -1,7 +1,10 @@
-import type { Engine, TransferJob, TransfersState } from "@homeward/engine";
+import type { Engine, JobFilter, TransferJob, TransfersState } from "@homeward/engine";
 import type { ErrorCode } from "@homeward/protocol";
+import type { EngineSetup } from "../../device/open-engine";
 import { countOf } from "../format";
 import { showProgress } from "../progress";
+import { Remote } from "./remote";
+import { connect, withEngine } from "./session";
 
 const PAGE = 1000;
 
@@ -20,29 +23,29 @@ export async function allPages<T>(
 /** The jobs of one `put` or `get`, and how each ended. */
 export class Jobs {
   private readonly settled = new Map<string, TransferJob>();
-  private ids = new Set<string>();
+  private readonly ids = new Set<string>();
+  private totalBytes = 0;
   stoppedBy: ErrorCode | null = null;
 
+  /** @param leftovers the jobs of an earlier run, which are dropped unless they are asked for again. */
   constructor(
     private readonly engine: Engine,
-    private readonly totalBytes: number,
+    private readonly leftovers: TransferJob[],
   ) {
     engine.transfers.onSettled((job) => this.settled.set(job.id, job));
     engine.transfers.state.subscribe((state) => this.draw(state));
   }
 
-  /** Takes these jobs as the whole of the work, and drops what an earlier run left that is not asked for now. */
-  async adopt(ids: string[]): Promise<void> {
-    const { transfers } = this.engine;
-    this.ids = new Set(ids);
-    for (const filter of ["unfinished", "failed"] as const) {
-      const jobs = await allPages((page) => transfers.list(filter, page));
-      for (const { id } of jobs) if (!this.ids.has(id)) await transfers.cancel(id);
-    }
+  async add(queueing: Promise<string[]>, bytes: number): Promise<void> {
+    this.totalBytes += bytes;
+    for (const id of await queueing) this.ids.add(id);
   }
 
+  /** Takes what has been added as the whole of the work. */
   async run(signal: AbortSignal): Promise<void> {
-    ({ stoppedBy: this.stoppedBy } = await this.engine.runOnce(signal));
+    const { engine } = this;
+    for (const { id } of this.leftovers.splice(0)) if (!this.ids.has(id)) await engine.transfers.cancel(id);
+    ({ stoppedBy: this.stoppedBy } = await engine.runOnce(signal));
     showProgress(null);
   }
 
@@ -62,8 +65,25 @@ export class Jobs {
   }
 
   private draw({ unfinished, bytesLeft, bytesPerSecond, secondsLeft }: TransfersState): void {
-    if (unfinished === 0) return;
+    if (unfinished === 0 || !process.stderr.isTTY) return;
     const progress = { done: Math.max(0, this.totalBytes - bytesLeft), total: this.totalBytes };
     showProgress({ label: `${countOf(unfinished, "file")} to go`, ...progress, bytesPerSecond, secondsLeft });
   }
+}
+
+/**
+ * Runs `work` once the computer has answered. Jobs move as soon as they are added, unless an earlier run has left
+ * some that may not be wanted now.
+ */
+export function withJobs(
+  setup: Omit<EngineSetup, "report">,
+  work: (jobs: Jobs, remote: Remote, engine: Engine) => Promise<void>,
+): Promise<void> {
+  return withEngine(async (engine) => {
+    const list = (filter: JobFilter) => allPages((page) => engine.transfers.list(filter, page));
+    const leftovers = [...(await list("unfinished")), ...(await list("failed"))];
+    if (leftovers.length === 0) engine.start();
+    await connect(engine);
+    await work(new Jobs(engine, leftovers), new Remote(engine), engine);
+  }, setup);
 }

@@ -3,8 +3,8 @@ import type { Engine } from "@homeward/engine";
 import { HomewardError, parentPath } from "@homeward/protocol";
 import { describeError, fail, showStatus, warn } from "../output";
 import { aboutFile, conclude } from "./conclude";
-import { Jobs } from "./jobs";
-import { libraryPath, type Remote, shownPath, withRemote } from "./remote";
+import { type Jobs, withJobs } from "./jobs";
+import { libraryPath, type Remote, shownPath } from "./remote";
 import { claimDatabase, interruption } from "./session";
 import { planUpload } from "./upload-plan";
 
@@ -28,7 +28,7 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
   const sources = [...new Set(paths.map((path) => resolve(path)))].sort();
   const sql = claimDatabase("put", [into, onClash, ...sources], "The same upload");
 
-  return withRemote(async (remote, engine) => {
+  return withJobs({ sql, willHash: true }, async (jobs, remote, engine) => {
     const target = into === "" ? null : await remote.find(into);
     if (target && !target.isFolder)
       throw new HomewardError("name_taken", `${shownPath(into)} is a file, not a folder.`);
@@ -40,9 +40,7 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
     const failures = plan.failures.map(({ message }) => message);
 
     const signal = interruption();
-    const jobs = new Jobs(engine, plan.bytes);
-    const ids = await engine.transfers.upload(plan.files.map((file) => ({ ...file, onClash })));
-    await jobs.adopt(ids);
+    await jobs.add(engine.transfers.upload(plan.files.map((file) => ({ ...file, onClash }))), plan.bytes);
     await jobs.run(signal);
     if (!jobs.stoppedBy && (await retryLocked(jobs, remote, engine))) await jobs.run(signal);
 
@@ -61,5 +59,5 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
     for (const job of jobs.failures) fail(aboutFile(job.sourcePath, job.errorMessage));
     const { moved, skipped, failed } = jobs.counts;
     conclude(engine, jobs.stoppedBy, { uploaded: moved, skipped, failed: failed + failures.length });
-  }, sql);
+  });
 }

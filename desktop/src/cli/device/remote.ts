@@ -1,7 +1,6 @@
 import type { Engine } from "@homeward/engine";
 import { HomewardError, hasCode, Pin, type RemoteEntry, visiblePathNames } from "@homeward/protocol";
 import pLimit from "p-limit";
-import type { NodeSql } from "../../device/sql";
 import { countOf } from "../format";
 import { warn } from "../output";
 import { ask } from "../prompts";
@@ -54,15 +53,19 @@ export class Remote {
     return entry;
   }
 
-  async list(folder: string): Promise<RemoteEntry[]> {
-    const entries: RemoteEntry[] = [];
+  async *pages(folder: string): AsyncGenerator<RemoteEntry[]> {
     let after: string | undefined;
     do {
       const page = await this.unlocking(() => this.engine.files.list(folder, after));
       if (page.fromCache) throw obstacle("unreachable", this.engine.trust.state.getState());
-      entries.push(...page.entries);
+      yield page.entries;
       after = page.next ?? undefined;
     } while (after);
+  }
+
+  async list(folder: string): Promise<RemoteEntry[]> {
+    const entries: RemoteEntry[] = [];
+    for await (const page of this.pages(folder)) entries.push(...page);
     return entries;
   }
 
@@ -92,15 +95,9 @@ export class Remote {
 }
 
 /** Runs `work` once the computer has answered. */
-export function withRemote(
-  work: (remote: Remote, engine: Engine) => Promise<void>,
-  sql?: NodeSql,
-): Promise<void> {
-  return withEngine(
-    async (engine) => {
-      await connect(engine);
-      await work(new Remote(engine), engine);
-    },
-    { sql },
-  );
+export function withRemote(work: (remote: Remote, engine: Engine) => Promise<void>): Promise<void> {
+  return withEngine(async (engine) => {
+    await connect(engine);
+    await work(new Remote(engine), engine);
+  });
 }
