@@ -28,6 +28,7 @@ import type { CallOptions, OnMoved, ServerClient } from "./server-client";
 
 declare module "axios" {
   interface AxiosRequestConfig {
+    lane?: CallOptions["lane"];
     onMoved?: OnMoved;
   }
 }
@@ -93,7 +94,7 @@ export function createServerClient({
         host: peer.host,
         port: peer.port,
         fingerprint: peer.fingerprint,
-        lane,
+        lane: config.lane ?? lane,
         method: String(config.method).toUpperCase(),
         path: config.params ? axios.getUri({ url: config.url, params: config.params }) : String(config.url),
         headers: config.headers.toJSON(true) as Record<string, string>,
@@ -129,6 +130,7 @@ export function createServerClient({
         },
         timeout: IDLE_TIMEOUT_MS[lane] + Math.ceil((given.workBytes ?? 0) / WORK_BYTES_PER_MS),
         signal: request.signal,
+        lane: given.lane,
         onMoved,
       });
       const response = { status, body: data };

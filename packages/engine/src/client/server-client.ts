@@ -21,6 +21,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** How many bytes the computer may have to read before it answers, which lengthens the time-out. */
   workBytes?: number;
+  /** In place of the client's own. */
+  lane?: TransportRequest["lane"];
   /** Is handed the request once it is sealed and ready, and chooses when it leaves. */
   inTurn?<T>(send: (onMoved: OnMoved) => Promise<T>): Promise<T>;
 }

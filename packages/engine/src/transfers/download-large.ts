@@ -21,7 +21,11 @@ export async function downloadLarge(task: Task, room: Room, job: ReadyJob): Prom
   task.progress(job, first * CHUNK_BYTES, 0);
 
   await room.within(target.folderUri, sizeBytes - written, async (claim) => {
-    await client.call("openTransfer", { direction: "down", path: job.sourcePath, sha256 }, { id, signal });
+    await client.call(
+      "openTransfer",
+      { direction: "down", path: job.sourcePath, sha256 },
+      { ...task.asking, id },
+    );
     const writer = await files.openWrite(target.partialUri).catch(unwritable);
     let previous = Promise.resolve();
     try {
@@ -56,7 +60,7 @@ export async function downloadLarge(task: Task, room: Room, job: ReadyJob): Prom
     throw await wrongContent(task, job);
   }
   // Closing only frees the computer's handle, which it also does by itself.
-  const closing = client.call("closeTransfer", {}, { id, signal }).catch(() => {});
+  const closing = client.call("closeTransfer", {}, { ...task.asking, id }).catch(() => {});
   return target
     .place(job)
     .catch(unwritable)

@@ -27,14 +27,19 @@ test("the next request leaves while earlier ones still move, the lowest rank fir
   expect(names()).toEqual(["a", "b", "urgent"]);
 });
 
-test("however much has moved, eight chunks at most are unconfirmed", async () => {
+test("however much has moved, four chunks are unconfirmed at first, and eight at most", async () => {
   const { ask, sent } = setUp();
   const [first] = Array.from({ length: 12 }, (_, index) => ask(index));
-  // More than its size, as a retry inside the transport would report.
-  for (const request of sent) request.move(3 * CHUNK_BYTES);
-  expect(sent).toHaveLength(WINDOW_CHUNKS);
+  const moveAll = () => {
+    // More than its size, as a retry inside the transport would report.
+    for (const request of sent) request.move(3 * CHUNK_BYTES);
+  };
+  moveAll();
+  expect(sent).toHaveLength(4);
   sent[0].confirm("reply");
-  expect([await first, sent.length]).toEqual(["reply", WINDOW_CHUNKS + 1]);
+  expect(await first).toBe("reply");
+  moveAll();
+  expect(sent).toHaveLength(1 + WINDOW_CHUNKS);
 });
 
 test.each([

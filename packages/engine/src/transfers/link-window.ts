@@ -4,21 +4,22 @@ import { cancelled, onAbort } from "../lib/abort";
 import { RankedQueue } from "../lib/ranked-queue";
 import type { Clock } from "../ports";
 
-/** The next request starts well before the last has ended, so the link never waits for a reply. */
-const LEAST_BYTES = 1.5 * CHUNK_BYTES;
-/**
- * Beyond that, the window holds what the link carries in this time. More would only queue in the network, where
- * connections starve each other and hold up browsing.
+/*
+ * Each bound is what the link carries in `worthMs`, and at least `chunks`. More would only queue in the network,
+ * where connections starve each other and hold up browsing.
  */
-const WORTH_MS = 100;
+/** Of content that has not moved yet. The next request starts before the last has ended, so the link never idles. */
+const UNMOVED = { chunks: 1.5, worthMs: 100 };
+/** Of content without a reply. The system takes a whole chunk into its buffers, which then only seems to have moved. */
+const UNCONFIRMED = { chunks: 4, worthMs: 300 };
 /** All that a crash can make either side send again. */
 const MOST_UNCONFIRMED_BYTES = WINDOW_CHUNKS * CHUNK_BYTES;
 /** A smaller request says more of the round trip than of the link's speed. */
 const TELLING_BYTES = CHUNK_BYTES / 4;
 
-/** Bounds the content that has been asked to cross the link and has not yet done so. */
+/** Decides when each request with content leaves. The window starts small, and follows the throughput. */
 export class LinkWindow {
-  private sizeBytes = LEAST_BYTES;
+  private bytesPerMs = 0;
   private unmoved = 0;
   private unconfirmed = 0;
   private confirmed = 0;
@@ -52,11 +53,21 @@ export class LinkWindow {
 
   /** For a link of which nothing is known. */
   reset(): void {
-    this.sizeBytes = LEAST_BYTES;
+    this.bytesPerMs = 0;
+  }
+
+  private hasRoom(): boolean {
+    const bound = ({ chunks, worthMs }: typeof UNMOVED) =>
+      Math.max(chunks * CHUNK_BYTES, this.bytesPerMs * worthMs);
+    return (
+      this.unmoved < bound(UNMOVED) &&
+      this.unconfirmed < bound(UNCONFIRMED) &&
+      this.unconfirmed + CHUNK_BYTES <= MOST_UNCONFIRMED_BYTES
+    );
   }
 
   private serve(): void {
-    while (this.unmoved < this.sizeBytes && this.unconfirmed + CHUNK_BYTES <= MOST_UNCONFIRMED_BYTES) {
+    while (this.hasRoom()) {
       const first = this.waiting.take();
       if (!first) return;
       first.begin();
@@ -77,8 +88,8 @@ export class LinkWindow {
     try {
       const reply = await send(onMoved);
       this.confirmed += bytes;
-      const bytesPerMs = (this.confirmed - before.confirmed) / Math.max(1, this.clock.now() - before.at);
-      if (bytes >= TELLING_BYTES) this.sizeBytes = Math.max(LEAST_BYTES, bytesPerMs * WORTH_MS);
+      const tookMs = Math.max(1, this.clock.now() - before.at);
+      if (bytes >= TELLING_BYTES) this.bytesPerMs = (this.confirmed - before.confirmed) / tookMs;
       return reply;
     } finally {
       this.unconfirmed -= bytes;

@@ -185,6 +185,7 @@ export class Runner {
       signal: stopper.signal,
       slot,
       nextSlot: () => this.slots.acquire(() => first.rank),
+      asking: { signal: stopper.signal, lane: "browse" },
       carrying: (bytes) => ({
         signal: stopper.signal,
         inTurn: (send) => this.window.carry(bytes, first.rank, stopper.signal, send),

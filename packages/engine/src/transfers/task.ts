@@ -16,6 +16,8 @@ export interface Task {
   /** Already held. The queue releases it at the end if the task has not. */
   slot: Slot;
   nextSlot(): Promise<Slot>;
+  /** For a short question about the content. It stays off the connections for that, so that those are few and warm. */
+  asking: CallOptions;
   /** For a request that moves that much content, which then waits for room on the link. */
   carrying(bytes: number): Required<Pick<CallOptions, "signal" | "inTurn">>;
   /** @param moved how many of the job's bytes crossed the link just now. */

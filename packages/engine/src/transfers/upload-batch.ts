@@ -27,7 +27,7 @@ export async function uploadBatch(task: Task, origin: Origin, jobs: ReadyJob[], 
 
   const needsAsking = jobs.filter((job) => !origin.wasJustAbsent(job)).length > 0;
   const hashes = jobs.map((job) => job.sha256);
-  const states = needsAsking ? (await client.call("lookUp", { hashes }, { signal })).states : [];
+  const states = needsAsking ? (await client.call("lookUp", { hashes }, task.asking)).states : [];
   jobs.forEach((job, index) => {
     const state = states[index] ?? "absent";
     if (job.purpose === BACKUP && state !== "absent") results.push({ job, outcome: state, destPath: null });

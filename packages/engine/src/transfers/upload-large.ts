@@ -18,7 +18,7 @@ export async function uploadLarge(task: Task, origin: Origin, job: ReadyJob): Pr
   await origin.assertUnchanged(job).catch(unreadable);
   const recordEarly = origin.expectAnswers();
   const upload = { direction: "up", sha256, sizeBytes, target: origin.target(job) } as const;
-  const state = await client.call("openTransfer", upload, { id, signal, workBytes: sizeBytes });
+  const state = await client.call("openTransfer", upload, { ...task.asking, id, workBytes: sizeBytes });
   if (state.placement) return finish(state.placement, recordEarly);
 
   const confirmed = new Set(state.alsoConfirmed);
@@ -33,10 +33,14 @@ export async function uploadLarge(task: Task, origin: Origin, job: ReadyJob): Pr
     .open(job)
     .then((uri) => task.ports.files.openRead(uri))
     .catch(unreadable);
+  let lastRead: Promise<unknown> = Promise.resolve();
   try {
     await moveChunks(task, missing, async (index) => {
       const { offset, length } = chunkRange(sizeBytes, index);
-      const bytes = await reader.read(offset, length).catch(unreadable);
+      // One after another, so that chunks leave in order and the window does not wait on an early one.
+      const reading = lastRead.then(() => reader.read(offset, length));
+      lastRead = reading;
+      const bytes = await reading.catch(unreadable);
       if (bytes.length !== length) throw sourceChanged(job);
       await client.putChunk(id, index, bytes, sending(task, [bytes]));
       bytesDone += length;
