@@ -5,7 +5,7 @@ const TURN_MS = 2;
 let turn: { beganAt: number; ended: Promise<void> } | undefined;
 
 /**
- * Small files are read on the main thread, and a chain of such promises never reaches the event loop.
+ * Small files and the database are read on the main thread, and a chain of such promises never reaches the event loop.
  * Awaiting this between them lets the sockets be served every few milliseconds.
  */
 export function giveWay(): Promise<void> | undefined {

@@ -19,7 +19,7 @@ import type { Origin } from "./task";
 import { startUpkeep } from "./upkeep";
 
 const INSERT_ROWS = 1000;
-const FIRST_ROWS = 128;
+const REQUESTS_AT_ONCE = 128;
 
 /** A job that is queued already goes on as it is. Any other starts again, from where its transfer stands. */
 const ASKED_AGAIN = `(id) DO UPDATE SET ${[
@@ -98,16 +98,15 @@ export async function createQueue(
     }
   }
 
-  /** The first few are queued at once, so that they move while the rest are looked at. */
+  /** In groups, so that the first move while the rest are looked at, and no step is long. */
   async function request<Request>(
     requests: Request[],
     toJobs: (ports: Ports, group: Request[], firstRank: number) => JobRow[] | Promise<JobRow[]>,
   ) {
     const firstRank = takeRanks(requests.length);
     const ids: string[] = [];
-    while (ids.length < requests.length) {
-      const size = Math.min(INSERT_ROWS, Math.max(FIRST_ROWS, ids.length));
-      const jobs = await toJobs(ports, requests.slice(ids.length, ids.length + size), firstRank + ids.length);
+    for (const group of inGroupsOf(REQUESTS_AT_ONCE, requests)) {
+      const jobs = await toJobs(ports, group, firstRank + ids.length);
       await add(jobs);
       ids.push(...jobs.map((job) => job.id));
     }
