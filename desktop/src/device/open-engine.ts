@@ -6,6 +6,7 @@ import { privateFolder } from "../home";
 import { nodeCrypto } from "../node-crypto";
 import { computerName } from "../this-computer";
 import { Databases } from "./databases";
+import { giveWay } from "./fair-turns";
 import { nodeFiles } from "./files";
 import { folderKeyValue } from "./key-value";
 import { nodeNetwork } from "./network";
@@ -65,7 +66,12 @@ export async function withNodeEngine<T>(
         deviceName: computerName(),
         clock: systemClock,
         crypto: nodeCrypto,
-        sql,
+        sql: {
+          async execute(text, parameters) {
+            await giveWay();
+            return sql.execute(text, parameters);
+          },
+        },
         preferences: folderKeyValue(join(home, "preferences")),
         secrets: folderKeyValue(join(home, "secrets")),
         files,

@@ -1,6 +1,5 @@
 import type { Sql } from "@homeward/engine";
 import Database, { type Statement } from "better-sqlite3";
-import { giveWay } from "./fair-turns";
 
 const MOST_STATEMENTS = 256;
 
@@ -29,7 +28,6 @@ export function openSql(path: string): NodeSql {
   const statements = new Map<string, Statement>();
   return {
     async execute(text, parameters) {
-      await giveWay();
       let statement = statements.get(text);
       if (!statement) {
         if (statements.size >= MOST_STATEMENTS) statements.clear();
