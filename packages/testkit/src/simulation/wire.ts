@@ -107,6 +107,7 @@ export class Wire {
       const replyIsLost = random.chance(weather.loseReply);
       const [there, back] = [travel(), travel()];
       clock.after(there, () => {
+        request.onMoved?.(request.body?.length ?? 0);
         deliver().then(
           (response) => clock.after(back, () => (replyIsLost ? fail() : settle(response))),
           fail,
