@@ -22,7 +22,8 @@ fun main() {
         val (idleMs, maxBytes, encoded) = fields.drop(4)
         val headers = fields.drop(7).chunked(2).associate { (name, value) -> name to value }
         val body = Base64.getDecoder().decode(encoded).takeIf { it.isNotEmpty() }
-        http.send(Exchange(id, url, method, headers, fingerprint, lane, idleMs.toLong(), maxBytes.toLong(), body)) {
+        val onMoved = { bytes: Int -> println("$id\tmoved\t$bytes") }
+        http.send(Exchange(id, url, method, headers, fingerprint, lane, idleMs.toLong(), maxBytes.toLong(), body, onMoved)) {
           answer(id, it)
         }
       }

@@ -23,15 +23,16 @@ export async function startDriver(folder) {
   const waiting = new Map();
   createInterface(jvm.stdout).on("line", (line) => {
     const [id, code, text] = line.split("\t");
-    const { resolve, reject } = waiting.get(id);
-    if (code === "ok") resolve(Buffer.from(text, "base64"));
+    const { resolve, reject, onMoved } = waiting.get(id);
+    if (code === "moved") onMoved?.(Number(text));
+    else if (code === "ok") resolve(Buffer.from(text, "base64"));
     else reject(new HomewardError(code, text));
   });
   const tell = (...fields) => jvm.stdin.write(`${fields.join("\t")}\n`);
-  const ask = (verb, fields, signal?) =>
+  const ask = (verb, fields, signal?, onMoved?) =>
     new Promise((resolve, reject) => {
       const id = String(waiting.size);
-      waiting.set(id, { resolve, reject });
+      waiting.set(id, { resolve, reject, onMoved });
       tell(verb, id, ...fields);
       signal?.addEventListener("abort", () => jvm.stdin.writable && tell("cancel", id));
     });
@@ -48,6 +49,7 @@ export async function startDriver(folder) {
       headers,
       body = [],
       signal,
+      onMoved,
     }) {
       const fields = [
         `https://${host}:${port}${path}`,
@@ -58,7 +60,7 @@ export async function startDriver(folder) {
         MAX_REPLY_BYTES,
       ];
       const content = [Buffer.from(body).toString("base64"), ...Object.entries(headers).flat()];
-      const reply = await ask("request", [...fields, ...content], signal);
+      const reply = await ask("request", [...fields, ...content], signal, onMoved);
       return { status: reply.readUInt16BE(), body: reply.subarray(2) };
     },
     probe: ({ host, port }, timeoutMs) => ask("probe", [host, port, timeoutMs]),

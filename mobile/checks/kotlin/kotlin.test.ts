@@ -2,16 +2,18 @@ import { once } from "node:events";
 import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { createServer } from "node:https";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { makeIdentity } from "@homeward/desktop/trust/identity";
 import { createEngine, MAX_REPLY_BYTES, systemClock } from "@homeward/engine";
 import { CHUNK_BYTES, readIdentity } from "@homeward/protocol";
 import { createFakePorts, hashOf, needs, pairEngine, seededBytes } from "@homeward/testkit";
 import { startTestCompanion } from "@homeward/testkit/companion";
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { scratchFolder } from "../tools";
 import { JARS, startDriver } from "./driver";
 
 const folder = scratchFolder();
+const STEP_BYTES = 256 * 1024;
 
 describe.runIf(needs("the Kotlin checks", { programs: ["kotlinc", "java"], files: JARS }))(
   "Kotlin on a JVM",
@@ -97,6 +99,38 @@ describe.runIf(needs("the Kotlin checks", { programs: ["kotlinc", "java"], files
         send({ lane: "browse" }),
       ]);
       expect(replies.slice(0, 8).map(({ body }) => hashOf(body))).toEqual(bodies.map(hashOf));
+    });
+
+    test("tells of a large body step by step, no faster than the computer takes it", async () => {
+      const { server, send } = await serve(() => {});
+      const steps = 128;
+      const body = seededBytes(steps * STEP_BYTES + 1, 1);
+      const moved = [];
+      const outcome = send({ method: "PUT", body, onMoved: (bytes) => moved.push(bytes) });
+      const [request, reply] = await once(server, "request");
+      await vi.waitUntil(() => moved.length > 0, 30_000);
+      await sleep(200);
+      expect(moved.length).toBeLessThan(steps);
+
+      expect(request.headers["content-length"]).toBe(String(body.length));
+      expect(hashOf(Buffer.concat(await request.toArray()))).toBe(hashOf(body));
+      reply.end();
+      await outcome;
+      expect(moved).toEqual(Array(steps).fill(STEP_BYTES));
+    });
+
+    test("tells of a large reply step by step as it arrives, up to the largest allowed", async () => {
+      const { server, send } = await serve(() => {});
+      const body = seededBytes(MAX_REPLY_BYTES, 2);
+      const moved = [];
+      const outcome = send({ onMoved: (bytes) => moved.push(bytes) });
+      const [, reply] = await once(server, "request");
+      reply.write(body.subarray(0, 3.5 * STEP_BYTES));
+      await vi.waitUntil(() => moved.length === 3, 30_000);
+
+      reply.end(body.subarray(3.5 * STEP_BYTES));
+      expect(hashOf((await outcome).body)).toBe(hashOf(body));
+      expect(moved).toEqual(Array(MAX_REPLY_BYTES / STEP_BYTES).fill(STEP_BYTES));
     });
 
     test.each(["cancelled", "no_wifi"])(

@@ -1,6 +1,6 @@
 import { addEventListener, stopSearch } from "@inthepocket/react-native-service-discovery";
 import { Platform } from "react-native";
-import { device } from "../test/fake-device";
+import { device, deviceEvents } from "../test/fake-device";
 import { coded } from "../test/fake-gallery";
 import { setAppState, settle } from "../test/setup";
 import { discovery } from "./discovery";
@@ -67,6 +67,37 @@ test("an abort cancels that request, and a later one is never sent", async () =>
   await expect(pending).rejects.toMatchObject({ code: "cancelled" });
   await expect(transport.request({ ...request, signal })).rejects.toMatchObject({ code: "cancelled" });
   expect(device.request).toHaveBeenCalledTimes(1);
+});
+
+test("each request that asks hears its own progress, until it has succeeded or failed", async () => {
+  const ends = [];
+  const held = () => new Promise((resolve, reject) => ends.push({ resolve, reject }));
+  device.request.mockImplementationOnce(held).mockImplementationOnce(held).mockImplementationOnce(held);
+  const heard = [[], []];
+  const [first, second] = heard.map((list) =>
+    transport.request({ ...request, onMoved: (bytes) => list.push(bytes) }),
+  );
+  transport.request(request);
+  const sent = device.request.mock.calls.map(([pinned]) => pinned);
+  expect(sent.map(({ reportsMoved }) => reportsMoved)).toEqual([true, true, false]);
+  const move = (...amounts) => {
+    for (const [index, bytes] of amounts.entries())
+      deviceEvents.emit("onMoved", { id: sent[index].id, bytes });
+  };
+
+  move(1, 10);
+  move(2, 20);
+  ends[0].resolve(Uint8Array.of(0, 200));
+  await first;
+  move(3, 30);
+  ends[1].reject(coded("no_wifi"));
+  await expect(second).rejects.toMatchObject({ code: "no_wifi" });
+  move(4, 40);
+  expect(heard).toEqual([
+    [1, 2],
+    [10, 20, 30],
+  ]);
+  expect(deviceEvents.listenerCount("onMoved")).toBe(0);
 });
 
 test("a browse passes on what it finds, and lets go of everything once", async () => {

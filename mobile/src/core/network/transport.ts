@@ -20,9 +20,24 @@ export const transport: Transport = {
     const url = `https://${host}:${port}${path}`;
     const cancel = () => void device.cancel(id).catch(report);
     signal?.addEventListener("abort", cancel);
+    const progress =
+      request.onMoved &&
+      device.addListener("onMoved", (event) => {
+        if (event.id === id) request.onMoved?.(event.bytes);
+      });
     try {
       const reply = await device.request(
-        { id, url, method, headers, fingerprint, lane, idleTimeoutMs, maxReplyBytes: MAX_REPLY_BYTES },
+        {
+          id,
+          url,
+          method,
+          headers,
+          fingerprint,
+          lane,
+          idleTimeoutMs,
+          maxReplyBytes: MAX_REPLY_BYTES,
+          reportsMoved: progress !== undefined,
+        },
         body?.length ? body : null,
       );
       return {
@@ -32,6 +47,7 @@ export const transport: Transport = {
     } catch (error) {
       throw fromNative(error, "unreachable");
     } finally {
+      progress?.remove();
       signal?.removeEventListener("abort", cancel);
     }
   },
