@@ -1,4 +1,13 @@
-import { statSync, truncateSync, utimesSync, writeFileSync } from "node:fs";
+import {
+  closeSync,
+  openSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+  writeSync,
+} from "node:fs";
 import { join } from "node:path";
 import { needs } from "@homeward/testkit/needs";
 import { describe, expect, it } from "vitest";
@@ -68,6 +77,24 @@ describe("free-up", () => {
     expect(await device.ok("backup", roll)).toMatchObject({ uploaded: 2, skipped: 1 });
     expect(await device.ok("free-up", roll, "--yes")).toEqual({ offered: 3, removed: 3 });
     expect(contentsOf(library)).toEqual(["first", "motion", "still", "xxxxx"]);
+  });
+
+  it("keeps and names a photo that a paused writer holds open, until it is closed and backed up", async () => {
+    const { device, library, roll } = await backedUp({ "a.jpg": "a", "b.heic": "still", "b.mov": "start" });
+    const writer = openSync(join(roll, "b.mov"), "a");
+    const ended = await device.run("free-up", roll, "--yes");
+    writeSync(writer, " and end");
+    closeSync(writer);
+    expect(filesIn(roll)).toEqual(["b.heic", "b.mov"]);
+    expect(readFileSync(join(roll, "b.mov"), "utf8")).toBe("start and end");
+    expect(ended).toMatchObject({
+      status: 0,
+      json: { offered: 1, removed: 1 },
+      stdout: expect.stringContaining("b.mov: a program still has it open"),
+    });
+    await device.ok("backup", roll);
+    expect(await device.ok("free-up", roll, "--yes")).toEqual({ offered: 2, removed: 2 });
+    expect(contentsOf(library)).toContain("start and end");
   });
 });
 

@@ -43,6 +43,7 @@ export function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
       keep(assetId, REASONS[reason]);
     }
     for (const assetId of roll.census().unsettled.keys()) keep(assetId, "it is still being written");
+    for (const assetId of roll.heldOpen) keep(assetId, "a program still has it open and may write more");
   }
 
   let removeProven = async (_assetIds: string[]): Promise<string[]> => [];
@@ -73,7 +74,7 @@ export function freeUp(dir: string, { yes }: { yes?: boolean }): Promise<void> {
 
       const result = await engine.freeUp.remove({ assetIds, onProgress });
       nameHeldBack(result);
-      const offeredIds = yes ? idsOf(result) : assetIds;
+      const offeredIds = yes ? idsOf(result).filter((id) => !roll.heldOpen.has(id)) : assetIds;
       const gone = new Set(result.removed);
       for (const id of offeredIds) if (!gone.has(id)) fail(`${join(root, id)} was not removed.`);
       const removed = countFiles(roll, gone);

@@ -19,6 +19,7 @@ import { Changes } from "./changes";
 import { factsReader } from "./facts";
 import { Listings, listAfresh } from "./listings";
 import { saveAsset } from "./save";
+import { findWriters, type HasWriter } from "./writers";
 
 export { WHOLE_ROLL };
 
@@ -51,6 +52,8 @@ export interface Census {
 
 export interface FolderRoll extends PhotoLibrary {
   census(): Census;
+  /** The assets that `remove` has held back because a program had a part open for writing. */
+  heldOpen: ReadonlySet<string>;
 }
 
 const emptyCensus = (): Census => ({
@@ -76,6 +79,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
   const savingInTurn = pLimit(1);
   /** The version that `parts` last gave, which is the one that a proof is about. */
   const lastAsked = new Map<string, string>();
+  const heldOpen = new Set<string>();
   let census = emptyCensus();
 
   function absolute(relative: string): string {
@@ -121,12 +125,21 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
     }
   }
 
-  function removeIfUnchanged(id: string, list: (folder: string) => Map<string, NamedPart[]>): boolean {
+  function removeIfUnchanged(
+    id: string,
+    list: (folder: string) => Map<string, NamedPart[]>,
+    hasWriter: HasWriter,
+  ): boolean {
+    heldOpen.delete(id);
     try {
       const asset = find(id, list);
       if (!asset || asset.version !== lastAsked.get(id)) return false;
       // A folder that has been swapped for a link leads to files that are not the roll's.
       if (realpathSync.native(asset.folder) !== join(realpathSync.native(path), parentPath(id))) return false;
+      if (asset.parts.some(({ name }) => hasWriter(join(asset.folder, name)))) {
+        heldOpen.add(id);
+        return false;
+      }
       // The original goes last, so that what a failure leaves is still this asset.
       for (const { name } of asset.parts.toReversed()) unlinkSync(join(asset.folder, name));
       lastAsked.delete(id);
@@ -139,6 +152,7 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
 
   return {
     census: () => census,
+    heldOpen,
     access: async () => "full",
     albums: async () => listAlbums(path),
     async listAssets(albumId, onPage) {
@@ -186,7 +200,9 @@ export function folderRoll(path: string, options: RollOptions = {}): FolderRoll 
         fresh.set(folder, assets);
         return assets;
       };
-      return ids.filter((id) => removeIfUnchanged(id, listOnce));
+      // This comes before the versions are read, which then show a writer that has finished in between.
+      const hasWriter = await reading("the list of open files", findWriters);
+      return ids.filter((id) => removeIfUnchanged(id, listOnce, hasWriter));
     },
     save(parts, takenAt) {
       const folder = join(path, SAVED_ALBUM);
