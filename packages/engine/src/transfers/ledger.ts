@@ -57,8 +57,8 @@ export class Ledger {
     const duplicates = done.filter(isDuplicate).map((job) => job.id);
     if (duplicates.length > 0) await db.deleteFrom("jobs").where("id", "in", among(duplicates)).execute();
     await updateRows(db, "jobs", done.filter((job) => !isDuplicate(job)).map(standing));
-    // The user may have paused or cancelled it meanwhile.
-    await updateRows(db, "jobs", undone.map(standing), "jobs.state = 'queued'");
+    // The user may have paused or cancelled it meanwhile. The plus keeps SQLite from walking every queued job.
+    await updateRows(db, "jobs", undone.map(standing), "+jobs.state = 'queued'");
 
     for (const job of done) if (job.direction === "up") await this.originOf(job).release(job);
     this.announce([...done, ...undone.filter((job) => job.state === "failed")]);

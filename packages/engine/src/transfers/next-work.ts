@@ -10,7 +10,7 @@ const HEADER_BYTES_A_FILE = 400;
 /** A character takes at most this much as JSON. */
 const BYTES_A_CHARACTER = 6;
 
-/** Enough to fill a batch of photos. Smaller files take a further look. */
+/** Enough to fill a batch of photos. After smaller files, and for them, more are looked at. */
 const FIRST_LOOK = 8;
 
 export interface Exclusions {

@@ -177,6 +177,26 @@ test("with the phone's settings, no step handles more than a chunk and at most 3
   expect(await phone.jobs("done")).toHaveLength(62);
 });
 
+test("a batch that is cut short is written down without a walk over the whole queue", async () => {
+  const ports = createFakePorts();
+  const { execute } = ports.sql;
+  const updates = [];
+  ports.sql.execute = (text, values) => {
+    if (text.startsWith("UPDATE jobs")) updates.push([text, values]);
+    return execute(text, values);
+  };
+  const phone = await newPhone({ ports });
+  phone.server.inject({ route: "uploadBatch", effect: "drop" });
+  await upload(phone, "a", "a");
+  await phone.runOnce();
+  const plans = await Promise.all(
+    updates.map(([text, values]) => execute(`EXPLAIN QUERY PLAN ${text}`, values)),
+  );
+  const steps = plans.flat().filter(({ detail }) => /^(SEARCH|SCAN) jobs/.test(detail));
+  expect(updates.some(([text]) => text.includes("'queued'"))).toBe(true);
+  expect(steps.map(({ detail }) => detail.endsWith("(id=?)"))).toEqual(updates.map(() => true));
+});
+
 describe("uploads", () => {
   test("a lost reply neither sends the bytes again nor makes a second file", async () => {
     const phone = await newPhone();
