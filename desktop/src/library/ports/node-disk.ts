@@ -5,7 +5,7 @@ import { nameKey } from "@homeward/protocol";
 import { allocate, forThread } from "../../buffers";
 import { Thread } from "../../thread";
 import { systemCode, unlessAbsent } from "../lib/system-errors";
-import type { ByteRange, Disk, FileStat } from ".";
+import type { Disk, FileStat } from ".";
 import { type DiskStep, describe } from "./disk-steps";
 
 // Plain descriptors cost the main thread far less than FileHandle, which counts over thousands of small files.
@@ -13,8 +13,9 @@ const open = promisify(fs.open);
 const close = promisify(fs.close);
 const read = promisify(fs.read);
 const write = promisify(fs.write);
+const fstat = promisify(fs.fstat);
 const lstat = promisify(fs.lstat);
-const { copyFile, mkdir, readdir, rename, rm } = fs.promises;
+const { copyFile, mkdir, readdir, realpath, rename, rm, statfs } = fs.promises;
 
 const ON_WINDOWS = process.platform === "win32";
 const NO_FOLLOW = ON_WINDOWS ? 0 : constants.O_NOFOLLOW;
@@ -43,28 +44,6 @@ async function writeAll(fd: number, bytes: Uint8Array, offset: number): Promise<
   }
 }
 
-function readRange(path: string, { offset, length }: ByteRange): Promise<Uint8Array> {
-  return withFile(path, constants.O_RDONLY | NO_FOLLOW, async (fd) => {
-    const bytes = allocate(length);
-    let done = 0;
-    while (done < length) {
-      const { bytesRead } = await read(fd, bytes, done, length - done, offset + done);
-      if (bytesRead === 0) break;
-      done += bytesRead;
-    }
-    return bytes.subarray(0, done);
-  });
-}
-
-function readWhole(path: string): Uint8Array {
-  const fd = fs.openSync(path, constants.O_RDONLY | NO_FOLLOW);
-  try {
-    return fs.readFileSync(fd);
-  } finally {
-    fs.closeSync(fd);
-  }
-}
-
 async function stat(path: string): Promise<FileStat | null> {
   const stats = await unlessAbsent(lstat(path));
   return stats && describe(stats);
@@ -86,16 +65,20 @@ export async function renameIfFree(from: string, to: string): Promise<void> {
 
 export const nodeDisk: Disk = {
   stat,
-  // These three are asked with nearly every request, and the system answers them from memory. A trip to the
-  // thread pool would wait behind all that is arriving, and hold up the turn in which files are placed.
-  realPath: async (path) => fs.realpathSync.native(path),
-  async freeBytes(path) {
-    const { bavail, bsize } = fs.statfsSync(path);
-    return bavail * bsize;
-  },
-  read: async (path, range) => (range ? readRange(path, range) : readWhole(path)),
-
+  realPath: (path) => realpath(path),
   list: (folder) => readdir(folder),
+  read: (path, range) =>
+    withFile(path, constants.O_RDONLY | NO_FOLLOW, async (fd) => {
+      const { offset, length } = range ?? { offset: 0, length: (await fstat(fd)).size };
+      const bytes = allocate(length);
+      let done = 0;
+      while (done < length) {
+        const { bytesRead } = await read(fd, bytes, done, length - done, offset + done);
+        if (bytesRead === 0) break;
+        done += bytesRead;
+      }
+      return bytes.subarray(0, done);
+    }),
   create: (file) => flushed({ kind: "create", ...file, bytes: forThread(file.bytes) }),
   begin: (path) => withFile(path, "wx", async () => {}),
   write: (path, bytes, offset) =>
@@ -119,5 +102,9 @@ export const nodeDisk: Disk = {
     await flushed({ kind: "flush", path }).catch((error) => {
       if (!NO_FOLDER_FLUSH.includes(systemCode(error))) throw error;
     });
+  },
+  async freeBytes(path) {
+    const { bavail, bsize } = await statfs(path);
+    return bavail * bsize;
   },
 };
