@@ -25,7 +25,8 @@ export function newDevice({ prefix = [], env = {} } = {}) {
         output[stream] += text;
       });
     }
-    child.stdin.on("error", () => {}).end(input);
+    child.stdin.on("error", () => {});
+    if (input !== null) child.stdin.end(input);
     const ended = once(child, "close").then(([status]) => {
       const last = output.stdout.trimEnd().split("\n").at(-1);
       return { status, ...output, json: json && last?.startsWith("{") ? JSON.parse(last) : null };

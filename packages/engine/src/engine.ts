@@ -33,7 +33,8 @@ export async function createEngine(ports: Ports, options: EngineOptions = {}): P
     await backup.retryUnreadable();
   }
 
-  async function runOnce(signal?: AbortSignal) {
+  async function runOnce(signal?: AbortSignal, adding?: Promise<void>) {
+    if (adding) void activity.pending.track(adding);
     const letGo = activity.hold();
     let stoppedBy: Awaited<ReturnType<typeof workUntilIdle>> = "cancelled";
     try {

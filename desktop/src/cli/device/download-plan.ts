@@ -1,7 +1,13 @@
 import { lstatSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
-import type { DownloadRequest } from "@homeward/engine";
-import { HomewardError, MAX_PATH_DEPTH, type RemoteEntry, safeName } from "@homeward/protocol";
+import { cancelled, type DownloadRequest } from "@homeward/engine";
+import {
+  type ErrorCode,
+  HomewardError,
+  MAX_PATH_DEPTH,
+  type RemoteEntry,
+  safeName,
+} from "@homeward/protocol";
 import pLimit from "p-limit";
 import { writeError } from "../../device/file-errors";
 import type { Remote } from "./remote";
@@ -13,6 +19,13 @@ export interface DownloadPlan {
   madeFolders: { path: string; modifiedAt: Date }[];
   /** Folders that could not be listed or made. */
   failures: HomewardError[];
+  /** Why the listing ended early. */
+  stoppedBy: ErrorCode | null;
+}
+
+interface Receiver {
+  queue(files: DownloadRequest[]): Promise<void>;
+  signal: AbortSignal;
 }
 
 /** Gives whether it was made now. A link is refused, since it could lead out of the target. */
@@ -35,9 +48,9 @@ export async function planDownload(
   remote: Pick<Remote, "pages">,
   entries: RemoteEntry[],
   target: string,
-  queue: (files: DownloadRequest[]) => Promise<void>,
+  { queue, signal }: Receiver,
 ): Promise<DownloadPlan> {
-  const plan: DownloadPlan = { madeFolders: [], failures: [] };
+  const plan: DownloadPlan = { madeFolders: [], failures: [], stoppedBy: null };
   const limit = pLimit(LISTINGS_AT_ONCE);
 
   async function addFolder(
@@ -48,15 +61,16 @@ export async function planDownload(
     try {
       if (depth > MAX_PATH_DEPTH) throw new HomewardError("invalid_path", `${path} is nested too deep.`);
       const pages = remote.pages(path);
-      const nextPage = () => limit(() => pages.next());
+      const nextPage = () =>
+        limit(() => (plan.stoppedBy || signal.aborted ? Promise.reject(cancelled()) : pages.next()));
       let page = await nextPage();
       const folder = join(parent, safeName(name));
       if (makeRealFolder(folder)) plan.madeFolders.push({ path: folder, modifiedAt: new Date(modifiedAt) });
       for (; !page.done; page = await nextPage()) await addAll(page.value, folder, depth + 1);
     } catch (thrown) {
       const error = HomewardError.from(thrown);
-      if (error.remedy === "wait" || error.remedy === "distrust") throw error;
-      plan.failures.push(error);
+      if (error.remedy === "wait" || error.remedy === "distrust") plan.stoppedBy ??= error.code;
+      else plan.failures.push(error);
     }
   }
 

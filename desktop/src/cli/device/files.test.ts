@@ -121,7 +121,7 @@ describe("put and get", () => {
       { pages },
       ["..", "../out", "/abs", "..\\out", "x"].map(folder),
       join(around, "target"),
-      async () => {},
+      { queue: async () => {}, signal: new AbortController().signal },
     );
     expect(plan.madeFolders.filter(({ path }) => !path.startsWith(join(around, "target/")))).toEqual([]);
     expect(plan.failures.map(({ code }) => code)).toEqual(["invalid_path"]);

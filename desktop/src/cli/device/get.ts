@@ -7,7 +7,7 @@ import { aboutFile, conclude } from "./conclude";
 import { planDownload } from "./download-plan";
 import { withJobs } from "./jobs";
 import { libraryPath, shownPath } from "./remote";
-import { claimDatabase, interruption, obstacle } from "./session";
+import { claimDatabase } from "./session";
 
 export function get(typed: string, dir: string): Promise<void> {
   const path = libraryPath(typed);
@@ -19,13 +19,15 @@ export function get(typed: string, dir: string): Promise<void> {
     const entries = path === "" ? await remote.list("") : [await remote.entry(path)];
     await writing(target, () => mkdir(target, { recursive: true }));
     showStatus("Listing files…");
-    const signal = interruption();
-    const plan = await planDownload(remote, entries, target, async (files) => {
-      const bytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-      await jobs.add(engine.transfers.download(files), bytes);
-      if (signal.aborted) throw obstacle("cancelled", engine.trust.state.getState());
+    const plan = await planDownload(remote, entries, target, {
+      signal: jobs.signal,
+      queue: (files) =>
+        jobs.add(
+          engine.transfers.download(files),
+          files.reduce((sum, file) => sum + file.sizeBytes, 0),
+        ),
     });
-    await jobs.run(signal);
+    await jobs.run();
     await Promise.allSettled(
       plan.madeFolders.map((folder) => utimes(folder.path, new Date(), folder.modifiedAt)),
     );
@@ -33,6 +35,10 @@ export function get(typed: string, dir: string): Promise<void> {
     for (const { message } of plan.failures) fail(message);
     for (const job of jobs.failures) fail(aboutFile(shownPath(job.sourcePath), job.errorMessage));
     const { moved, skipped, failed } = jobs.counts;
-    conclude(engine, jobs.stoppedBy, { downloaded: moved, skipped, failed: failed + plan.failures.length });
+    conclude(engine, jobs.stoppedBy ?? plan.stoppedBy, {
+      downloaded: moved,
+      skipped,
+      failed: failed + plan.failures.length,
+    });
   });
 }

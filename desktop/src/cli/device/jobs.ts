@@ -1,10 +1,17 @@
-import type { Engine, JobFilter, TransferJob, TransfersState } from "@homeward/engine";
+import {
+  type Engine,
+  type JobFilter,
+  onAbort,
+  type RunResult,
+  type TransferJob,
+  type TransfersState,
+} from "@homeward/engine";
 import type { ErrorCode } from "@homeward/protocol";
 import type { EngineSetup } from "../../device/open-engine";
 import { countOf } from "../format";
 import { showProgress } from "../progress";
 import { Remote } from "./remote";
-import { connect, withEngine } from "./session";
+import { connect, interruption, withEngine } from "./session";
 
 const PAGE = 1000;
 
@@ -24,28 +31,48 @@ export async function allPages<T>(
 export class Jobs {
   private readonly settled = new Map<string, TransferJob>();
   private readonly ids = new Set<string>();
+  private readonly stopper = new AbortController();
+  /** Aborted by Ctrl+C, once there are jobs. Until then that simply ends the process. */
+  readonly signal = this.stopper.signal;
+  private hearsInterruption = false;
   private totalBytes = 0;
+  private allAdded = () => {};
+  private earlyRun: Promise<RunResult> | undefined;
   stoppedBy: ErrorCode | null = null;
 
-  /** @param leftovers the jobs of an earlier run, which are dropped unless they are asked for again. */
+  /**
+   * Jobs move as soon as they are added, unless there are leftovers.
+   * @param leftovers the jobs of an earlier run, which are dropped unless they are asked for again.
+   */
   constructor(
     private readonly engine: Engine,
     private readonly leftovers: TransferJob[],
   ) {
     engine.transfers.onSettled((job) => this.settled.set(job.id, job));
     engine.transfers.state.subscribe((state) => this.draw(state));
+    if (leftovers.length > 0) return;
+    const adding = new Promise<void>((resolve) => {
+      this.allAdded = resolve;
+    });
+    this.earlyRun = engine.runOnce(this.signal, adding);
+    // Where the command fails first, `run` never awaits it.
+    this.earlyRun.catch(() => {});
   }
 
   async add(queueing: Promise<string[]>, bytes: number): Promise<void> {
+    if (!this.hearsInterruption) onAbort(interruption(), () => this.stopper.abort());
+    this.hearsInterruption = true;
     this.totalBytes += bytes;
     for (const id of await queueing) this.ids.add(id);
   }
 
   /** Takes what has been added as the whole of the work. */
-  async run(signal: AbortSignal): Promise<void> {
-    const { engine } = this;
+  async run(): Promise<void> {
+    const { engine, earlyRun } = this;
+    this.earlyRun = undefined;
+    this.allAdded();
     for (const { id } of this.leftovers.splice(0)) if (!this.ids.has(id)) await engine.transfers.cancel(id);
-    ({ stoppedBy: this.stoppedBy } = await engine.runOnce(signal));
+    ({ stoppedBy: this.stoppedBy } = await (earlyRun ?? engine.runOnce(this.signal)));
     showProgress(null);
   }
 
@@ -71,19 +98,15 @@ export class Jobs {
   }
 }
 
-/**
- * Runs `work` once the computer has answered. Jobs move as soon as they are added, unless an earlier run has left
- * some that may not be wanted now.
- */
+/** Runs `work` once the computer has answered. */
 export function withJobs(
   setup: Omit<EngineSetup, "report">,
   work: (jobs: Jobs, remote: Remote, engine: Engine) => Promise<void>,
 ): Promise<void> {
   return withEngine(async (engine) => {
     const list = (filter: JobFilter) => allPages((page) => engine.transfers.list(filter, page));
-    const leftovers = [...(await list("unfinished")), ...(await list("failed"))];
-    if (leftovers.length === 0) engine.start();
+    const jobs = new Jobs(engine, [...(await list("unfinished")), ...(await list("failed"))]);
     await connect(engine);
-    await work(new Jobs(engine, leftovers), new Remote(engine), engine);
+    await work(jobs, new Remote(engine, jobs.signal), engine);
   }, setup);
 }

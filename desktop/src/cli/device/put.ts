@@ -5,7 +5,7 @@ import { describeError, fail, showStatus, warn } from "../output";
 import { aboutFile, conclude } from "./conclude";
 import { type Jobs, withJobs } from "./jobs";
 import { libraryPath, type Remote, shownPath } from "./remote";
-import { claimDatabase, interruption } from "./session";
+import { claimDatabase } from "./session";
 import { planUpload } from "./upload-plan";
 
 /** A tree can reach into a locked folder below its target. Gives whether anything is worth another run. */
@@ -39,10 +39,9 @@ export function put(paths: string[], options: { to?: string; replace?: boolean }
     for (const path of plan.ignored) warn(`Left out ${path}: it is a link or a special file.`);
     const failures = plan.failures.map(({ message }) => message);
 
-    const signal = interruption();
     await jobs.add(engine.transfers.upload(plan.files.map((file) => ({ ...file, onClash }))), plan.bytes);
-    await jobs.run(signal);
-    if (!jobs.stoppedBy && (await retryLocked(jobs, remote, engine))) await jobs.run(signal);
+    await jobs.run();
+    if (!jobs.stoppedBy && (await retryLocked(jobs, remote, engine))) await jobs.run();
 
     for (const folder of jobs.stoppedBy ? [] : plan.emptyFolders) {
       // Each further try would wait for the computer again.

@@ -22,7 +22,11 @@ export class Remote {
   /** By locked folder, so that each PIN is asked for once. */
   private readonly unlocks = new Map<string, Promise<void>>();
 
-  constructor(private readonly engine: Engine) {}
+  /** @param signal ends a question that is waiting for its answer. */
+  constructor(
+    private readonly engine: Engine,
+    private readonly signal?: AbortSignal,
+  ) {}
 
   async unlocking<T>(call: () => Promise<T>): Promise<T> {
     const tried = new Set<string>();
@@ -73,7 +77,7 @@ export class Remote {
     const folder = shownPath(path);
     let refusal = new HomewardError("folder_locked", `${folder} is locked, and no PIN was given.`);
     for (;;) {
-      const pin = await ask(`PIN for ${folder}:`, { secret: true });
+      const pin = await ask(`PIN for ${folder}:`, { secret: true, signal: this.signal });
       if (!pin) throw refusal;
       if (!Pin.safeParse(pin).success) {
         warn("A PIN is exactly 4 digits.");

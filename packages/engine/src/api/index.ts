@@ -48,8 +48,9 @@ export interface Engine extends BrowseApi {
   /**
    * Scans and works until nothing more can be done now, for a background task or a command. It gives up on an
    * unreachable computer within 30 s. With `start`, or another run, it shares the one queue.
+   * @param adding keeps the run going while the caller is still adding jobs.
    */
-  runOnce(signal?: AbortSignal): Promise<RunResult>;
+  runOnce(signal?: AbortSignal, adding?: Promise<void>): Promise<RunResult>;
   /** Stops all work and waits for it to end. The ports may be closed afterwards. */
   close(): Promise<void>;
 }
