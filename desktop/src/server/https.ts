@@ -26,7 +26,7 @@ export function createHttps(identity: Identity, fetch: Parameters<typeof getRequ
     },
     (incoming, outgoing) => {
       outgoing.on("timeout", () => {
-        const isWorking = incoming.complete && !outgoing.writableEnded;
+        const isWorking = incoming.complete && !outgoing.headersSent;
         if (!isWorking) incoming.socket.destroy();
       });
       void answer(incoming, outgoing);

@@ -19,12 +19,25 @@ export function jsonReply(value: unknown, status = 200): Response {
   return new Response(JSON.stringify(value), { status, headers: { "content-type": "application/json" } });
 }
 
+/** TLS encrypts all that it is given at once, into memory of its own. */
+const SLICE_BYTES = 256 * 1024;
+
+function inSlices(bytes: Uint8Array): ReadableStream<Uint8Array> {
+  return new ReadableStream({
+    start(controller) {
+      for (let start = 0; start < bytes.length; start += SLICE_BYTES)
+        controller.enqueue(bytes.subarray(start, start + SLICE_BYTES));
+      controller.close();
+    },
+  });
+}
+
 /** Frees what was sealed at once, and the reply once it has left. On a socket it is written with no copy. */
 export function sealedReply(c: PairedContext, sealed: Uint8Array, plain: Uint8Array[] = []): Response {
   plain.forEach(discard);
   c.env?.outgoing?.once("finish", () => discard(sealed));
-  return new Response(sealed as Uint8Array<ArrayBuffer>, {
-    headers: { "content-type": "application/octet-stream" },
+  return new Response(inSlices(sealed), {
+    headers: { "content-type": "application/octet-stream", "content-length": String(sealed.length) },
   });
 }
 
