@@ -105,7 +105,8 @@ export function connectBridge({ origin, token, onNotices, onClosed }: BridgeClie
     files,
     transport: {
       ...borrow("transport"),
-      request: ({ signal, ...request }) => cancellable(signal, (id) => bridge.request(id, request)),
+      // A function cannot cross the bridge, so the engine here paces itself by replies alone.
+      request: ({ signal, onMoved, ...request }) => cancellable(signal, (id) => bridge.request(id, request)),
     },
     network: { ...borrow("network"), allowsLoopback: true, subscribe: changes.network.subscribe },
     browser: {
