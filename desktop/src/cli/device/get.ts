@@ -27,7 +27,7 @@ export function get(typed: string, dir: string): Promise<void> {
           files.reduce((sum, file) => sum + file.sizeBytes, 0),
         ),
     });
-    await jobs.run();
+    await jobs.run(plan.stoppedBy === null);
     await Promise.allSettled(
       plan.madeFolders.map((folder) => utimes(folder.path, new Date(), folder.modifiedAt)),
     );

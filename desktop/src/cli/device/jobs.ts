@@ -66,12 +66,13 @@ export class Jobs {
     for (const id of await queueing) this.ids.add(id);
   }
 
-  /** Takes what has been added as the whole of the work. */
-  async run(): Promise<void> {
+  /** @param isWhole false after a listing that was cut short, which says nothing of the leftovers beyond it. */
+  async run(isWhole = true): Promise<void> {
     const { engine, earlyRun } = this;
     this.earlyRun = undefined;
     this.allAdded();
-    for (const { id } of this.leftovers.splice(0)) if (!this.ids.has(id)) await engine.transfers.cancel(id);
+    const leftovers = isWhole ? this.leftovers.splice(0) : [];
+    for (const { id } of leftovers) if (!this.ids.has(id)) await engine.transfers.cancel(id);
     ({ stoppedBy: this.stoppedBy } = await (earlyRun ?? engine.runOnce(this.signal)));
     showProgress(null);
   }

@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { withNodeEngine } from "@homeward/desktop/device/open-engine";
+import { seededBytes } from "@homeward/testkit/bytes";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { eventually, paired } from "../../../test/command";
 import { filesIn, readTree, scratchFolder } from "../../../test/scratch";
@@ -38,6 +39,24 @@ describe("Ctrl+C", () => {
     expect(stderr.trim().split("\n")).toHaveLength(1);
     await device.ok("get", "t", target);
     expect(readTree(target)).toEqual(tree);
+  });
+
+  it("keeps the partial file of an earlier get that its listing had not reached", async () => {
+    const { device, wire } = await paired({ counted: true });
+    const tree = { ...treeOf(200, (n) => `t/${n}/file`), "t/large": seededBytes(60e6) };
+    await device.ok("put", join(scratchFolder(tree), "t"));
+    const target = scratchFolder();
+    const partials = () => filesIn(target).filter((path) => /^t\/[^/]+\.part$/.test(path));
+    const first = device.start(["get", "t", target]);
+    await wire.after(40e6, () => first.kill());
+    expect(partials()).toHaveLength(1);
+
+    // Chunks that were on their way to the killed command would otherwise count as the next one's.
+    await device.ok("status");
+    const second = device.start(["get", "t", target]);
+    await wire.after(110_000, () => interrupt(second));
+    expect((await second.ended).json.error.code).toBe("cancelled");
+    expect(partials()).toHaveLength(1);
   });
 
   it("ends a question for a PIN that waits on a pipe", async () => {
